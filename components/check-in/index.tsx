@@ -1,0 +1,4 @@
+export {AddBuddyScreen} from './AddBuddyScreen';
+export {BuddiesScreen} from './BuddiesScreen';
+export {CheckInBar} from './CheckInBar';
+export {CheckInScreen} from './CheckInScreen';

@@ -1,0 +1,93 @@
+import {useCallback} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {
+  createThemedStyles,
+  layout,
+  radii,
+  spacing,
+  targetSizes,
+} from '../../stylesheets';
+import {Button} from './Button';
+import {useErrorText} from './error-text';
+import {Text} from './Text';
+
+interface ToastContent {
+  text: string;
+  isError?: boolean;
+  action?: {label: string; onPress(): void};
+}
+
+export function showToast(content: ToastContent): void {
+  Toast.show({
+    type: 'notice',
+    props: content,
+    visibilityTime: content.action || content.isError ? 8000 : 2500,
+  });
+  AccessibilityInfo.announceForAccessibility(content.text);
+}
+
+export function useErrorToast(): (error: unknown) => void {
+  const getErrorText = useErrorText();
+  return useCallback(
+    error => showToast({text: getErrorText(error), isError: true}),
+    [getErrorText],
+  );
+}
+
+function ToastView({text, isError, action}: ToastContent) {
+  const styles = useStyles();
+  return (
+    <View
+      role="status"
+      style={[
+        layout.row,
+        styles.toast,
+        isError && styles.error,
+        !action && styles.passive,
+      ]}>
+      <Text variant="label" color="onBrand" style={styles.text}>
+        {text}
+      </Text>
+      {action && (
+        <Button
+          label={action.label}
+          variant="primaryOnBrand"
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  notice: ({props, isVisible}) =>
+    isVisible && <ToastView {...(props as ToastContent)} />,
+};
+
+export function ToastHost() {
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={useSafeAreaInsets().top + spacing.xs}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    alignSelf: 'stretch',
+    minHeight: targetSizes.primary,
+    marginHorizontal: spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radii.md + spacing.xs,
+    backgroundColor: colors.neutralFill,
+  },
+  error: {backgroundColor: colors.dangerFill},
+  passive: {pointerEvents: 'none'},
+  text: {flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
+}));

@@ -1,0 +1,4 @@
+export {GroupFormScreen} from './GroupFormScreen';
+export {GroupScreen} from './GroupScreen';
+export {GroupsScreen} from './GroupsScreen';
+export {JoinGroupScreen} from './JoinGroupScreen';

@@ -1,0 +1,2 @@
+export {LogDipHeaderButton} from './LogDipHeaderButton';
+export {LogScreen} from './LogScreen';

@@ -1,0 +1,2 @@
+export {PlanFormScreen} from './PlanFormScreen';
+export {PlanScreen} from './PlanScreen';

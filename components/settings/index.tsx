@@ -1,0 +1,3 @@
+export {CreditsScreen} from './CreditsScreen';
+export {DisplayNameScreen} from './DisplayNameScreen';
+export {SettingsScreen} from './SettingsScreen';

@@ -1,0 +1,3 @@
+export {FollowSpotScreen, HomeSpotScreen} from './SpotPickerScreens';
+export {OwnSpotsScreen} from './OwnSpotsScreen';
+export {SpotPickerModal} from './SpotPickerModal';

@@ -1,0 +1,3 @@
+export {AddReadingScreen} from './AddReadingScreen';
+export {Attribution} from './Attribution';
+export {SpotScreen} from './SpotScreen';
