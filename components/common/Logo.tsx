@@ -8,7 +8,7 @@ export function Logo({size}: {size: number}) {
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={logo.viewBox}>
         <Path
-          d={logo.paths.join('')}
+          d={logo.path}
           fill="none"
           stroke={lightColors.onBrand}
           strokeWidth={logo.strokeWidth}

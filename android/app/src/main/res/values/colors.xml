@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#0870B4</color>
+</resources>

@@ -1,0 +1,14 @@
+// Provides crypto.getRandomValues, which uuid needs.
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import {App} from './App';
+import {name as appName} from './app.json';
+import {createNativeServices} from './services/native';
+
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
