@@ -68,7 +68,7 @@ export function roundNumber(value: number, decimalCount: number): number {
 /** Parses a decimal with a point or comma, and any dash as its sign. Returns null for other text. */
 export function parseDecimal(text: string): number | null {
   const match = /^([+\-\u2010-\u2015\u2212]?)\s*(\d+[.,]?\d*|[.,]\d+)$/.exec(
-    normalizeText(text).normalize('NFKC'),
+    normalizeText(text),
   );
   if (!match) {
     return null;

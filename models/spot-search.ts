@@ -1,9 +1,11 @@
+import {normalizeText} from './fields';
 import type {Spot} from './spot';
 
 interface SpotIndexEntry {
   spot: Spot;
   /** Folded name without spaces. */
   compactName: string;
+  compactMunicipality: string;
   /** Folded name, with a space before each word. */
   nameWords: string;
   /** Folded name and municipality, with a space before each word. */
@@ -15,11 +17,13 @@ interface SpotIndexEntry {
 export type SpotIndex = readonly SpotIndexEntry[];
 
 /** Match ranks, best first. */
-const EXACT_NAME = 0;
-const NAME_PREFIX = 1;
-const NAME_WORD_PREFIXES = 2;
-const WORD_PREFIXES = 3;
-const SUBSTRINGS = 4;
+const LITERAL_NAME = 0;
+const FOLDED_NAME = 1;
+const MUNICIPALITY = 2;
+const NAME_PREFIX = 3;
+const NAME_WORD_PREFIXES = 4;
+const WORD_PREFIXES = 5;
+const SUBSTRINGS = 6;
 
 /**
  * Splits `text` into lower-case ASCII words in which all spellings of a Nordic vowel are equal:
@@ -42,10 +46,18 @@ export function createSpotIndex(spots: readonly Spot[]): SpotIndex {
       const name = splitFoldedWords(spot.name);
       const municipality = splitFoldedWords(spot.municipality);
       const compactName = name.join('');
+      const compactMunicipality = municipality.join('');
       const nameWords = ` ${name.join(' ')}`;
       const allWords = `${nameWords} ${municipality.join(' ')}`;
-      const searchText = `${allWords} ${compactName} ${municipality.join('')}`;
-      return {spot, compactName, nameWords, allWords, searchText};
+      const searchText = `${allWords} ${compactName} ${compactMunicipality}`;
+      return {
+        spot,
+        compactName,
+        compactMunicipality,
+        nameWords,
+        allWords,
+        searchText,
+      };
     })
     .sort((left, right) => (left.allWords < right.allWords ? -1 : 1));
 }
@@ -63,12 +75,21 @@ function includesAll(text: string, fragments: string[]): boolean {
 /** Returns the spots that match every word of `query`, best match first. A blank query matches all. */
 export function searchSpots(spotIndex: SpotIndex, query: string): Spot[] {
   const words = splitFoldedWords(query);
+  const literalQuery = normalizeText(query).toLowerCase();
   const compactQuery = words.join('');
   const wordPrefixes = words.map(word => ` ${word}`);
 
   function rankMatch(entry: SpotIndexEntry): number {
+    if (entry.compactName === compactQuery) {
+      return entry.spot.name.toLowerCase() === literalQuery
+        ? LITERAL_NAME
+        : FOLDED_NAME;
+    }
+    if (entry.compactMunicipality === compactQuery && compactQuery !== '') {
+      return MUNICIPALITY;
+    }
     if (entry.compactName.startsWith(compactQuery)) {
-      return entry.compactName === compactQuery ? EXACT_NAME : NAME_PREFIX;
+      return NAME_PREFIX;
     }
     if (!includesAll(entry.allWords, wordPrefixes)) {
       return SUBSTRINGS;
@@ -77,7 +98,7 @@ export function searchSpots(spotIndex: SpotIndex, query: string): Spot[] {
       return WORD_PREFIXES;
     }
     const isReorderedName = entry.compactName.length === compactQuery.length;
-    return isReorderedName ? EXACT_NAME : NAME_WORD_PREFIXES;
+    return isReorderedName ? FOLDED_NAME : NAME_WORD_PREFIXES;
   }
 
   const spotsByRank = Array.from({length: SUBSTRINGS + 1}, (): Spot[] => []);

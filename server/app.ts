@@ -26,6 +26,7 @@ import {registerFollowedSpotRoutes} from './spots/routes';
 import {registerSyncRoute} from './sync/routes';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
+const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 export async function buildApp(context: ServerContext): Promise<Router> {
   const {settings, pool, clock} = context;
@@ -43,6 +44,14 @@ export async function buildApp(context: ServerContext): Promise<Router> {
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   registerErrorHandlers(app);
+  app.addHook('preClose', async () => {
+    // Fastify closes only idle connections. These lines close busy ones after their response, and silent ones.
+    app.server.keepAliveTimeout = 1;
+    setTimeout(
+      () => app.server.closeAllConnections(),
+      SHUTDOWN_TIMEOUT_MS,
+    ).unref();
+  });
 
   await app.register(helmet);
   await app.register(accepts);

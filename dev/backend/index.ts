@@ -62,6 +62,7 @@ export async function startDevBackend(options: DevBackendOptions) {
     async stopServer(): Promise<void> {
       // The stand-ins stop first, which ends the sends that wait on a hanging gateway.
       await standIns.stopStandIns();
+      app.server.closeAllConnections();
       await app.close();
       await pool.end();
     },

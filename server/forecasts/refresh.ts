@@ -42,7 +42,7 @@ interface RefreshJob extends Pick<
 
 /** Returns the response's expiry time, or null after a failure, which leaves the stored rows unchanged. */
 async function refreshSource<Step>(
-  {pool, clock, spot, log}: RefreshJob,
+  {pool, clock, spot, log, requestedAt}: RefreshJob & {requestedAt: Date},
   source: SourceName,
   fetchSource: (
     spot: Spot,
@@ -68,7 +68,7 @@ async function refreshSource<Step>(
       pool,
       spot.id,
       source,
-      new Date(clock.getTime()),
+      requestedAt,
       response.lastModified,
     );
     return response.expiresEpochMs;
@@ -116,14 +116,15 @@ async function refreshForecast(job: RefreshJob): Promise<void> {
   }
   await sleep(Math.max(0, requestEpochMs - clock.getTime()));
 
+  const sourceJob = {...job, requestedAt: new Date(requestEpochMs)};
   const expiryTimes = await Promise.all([
-    refreshSource(job, 'air', forecastClient.fetchAir, steps =>
+    refreshSource(sourceJob, 'air', forecastClient.fetchAir, steps =>
       upsertAirSteps(pool, spot.id, steps),
     ),
     // For a lake, the ocean model would answer with a sea point up to 10 km away.
     ...(spot.type === 'sea'
       ? [
-          refreshSource(job, 'water', forecastClient.fetchWater, steps =>
+          refreshSource(sourceJob, 'water', forecastClient.fetchWater, steps =>
             storeWaterSteps(job, steps),
           ),
         ]
