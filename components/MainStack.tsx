@@ -1,7 +1,12 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useHomeSpotWidget} from '../services/hooks/widget';
-import {AddBuddyScreen, BuddiesScreen, CheckInScreen} from './check-in';
+import {
+  AddBuddyScreen,
+  BuddiesScreen,
+  CheckInScreen,
+  useStartRefusalToast,
+} from './check-in';
 import {
   Stack,
   STACK_OPTIONS,
@@ -12,12 +17,19 @@ import {GroupFormScreen, GroupScreen, JoinGroupScreen} from './groups';
 import {MainTabs} from './MainTabs';
 import {PaywallScreen} from './paywall';
 import {PlanFormScreen} from './season-plan';
-import {CreditsScreen, DisplayNameScreen} from './settings';
+import {
+  CreditsScreen,
+  DisplayNameScreen,
+  useHealthRevocationToast,
+} from './settings';
 import {AddReadingScreen} from './spot';
 import {FollowSpotScreen, HomeSpotScreen, OwnSpotsScreen} from './spot-picker';
 
-function WidgetPublisher() {
+/** A separate component, so that these subscriptions do not render the navigator again. */
+function BackgroundEffects() {
   useHomeSpotWidget();
+  useHealthRevocationToast();
+  useStartRefusalToast();
   return null;
 }
 
@@ -25,7 +37,7 @@ export const MainStack = memo(() => {
   const {t} = useTranslation();
   return (
     <ThemedNavigationContainer>
-      <WidgetPublisher />
+      <BackgroundEffects />
       <DipSheetProvider>
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
           <Stack.Screen

@@ -7,6 +7,8 @@ export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
 
 export const WATER_TEMPERATURE_RANGE_C: NumberRange = {min: -2, max: 35};
 
+/** A smaller span would make model noise look like a trend. */
+const MIN_AXIS_SPAN_C = 2;
 const WIND_CHILL_MAX_AIR_TEMP_C = 10;
 const WIND_CHILL_MIN_WIND_MS = 1.3;
 const UNIT_SUFFIX_PATTERN = /(?:[°º˚]|grader|degrees)? ?([cf℃℉])?$/i;
@@ -35,6 +37,27 @@ export function parseTemperature(
   }
   const unitSymbol = UNIT_SUFFIX_PATTERN.exec(trimmedText)?.[1] ?? unit;
   return convertToCelsius(value, /[f℉]/i.test(unitSymbol) ? 'F' : 'C');
+}
+
+/** Returns whole degrees of `unit` around both temperatures, widened on the side that is nearer to them. */
+export function computeAxisRange(
+  minTempC: number,
+  maxTempC: number,
+  unit: TemperatureUnit,
+): [number, number] {
+  const minSpan =
+    convertFromCelsius(MIN_AXIS_SPAN_C, unit) - convertFromCelsius(0, unit);
+  const center = convertFromCelsius((minTempC + maxTempC) / 2, unit);
+  let lower = Math.floor(convertFromCelsius(minTempC, unit));
+  let upper = Math.ceil(convertFromCelsius(maxTempC, unit));
+  while (upper - lower < minSpan) {
+    if (center - lower < upper - center) {
+      lower--;
+    } else {
+      upper++;
+    }
+  }
+  return [lower, upper];
 }
 
 /** Applies the JAG/TI wind chill formula within its domain, and returns `airTempC` outside it. */

@@ -1,7 +1,7 @@
 import type {TextStyle} from 'react-native';
 
 export const typography = {
-  hero: {fontSize: 80, lineHeight: 88, fontWeight: '300', letterSpacing: -2},
+  hero: {fontSize: 80, lineHeight: 88, fontWeight: '400', letterSpacing: -2},
   display: {fontSize: 30, lineHeight: 36, fontWeight: '700'},
   title: {fontSize: 22, lineHeight: 28, fontWeight: '700'},
   heading: {fontSize: 18, lineHeight: 24, fontWeight: '700'},

@@ -1,4 +1,5 @@
 import {
+  computeAxisRange,
   computeFeelsLikeTemperature,
   createTemperatureTextSchema,
   parseTemperature,
@@ -76,3 +77,15 @@ test.each([
     1,
   );
 });
+
+test.each([
+  [6.1, 6.1, 'C', [5, 7]],
+  [2.8, 3.6, 'C', [2, 4]],
+  [6, 6, 'F', [41, 45]],
+  [-1.5, 3.2, 'C', [-2, 4]],
+])(
+  'the axis for %d to %d °C in °%s spans at least 2 °C: %j',
+  (minTempC, maxTempC, unit, expectedRange) => {
+    expect(computeAxisRange(minTempC, maxTempC, unit)).toEqual(expectedRange);
+  },
+);

@@ -84,13 +84,11 @@ test('a chart series has gaps where data is missing', () => {
 
 test('the widget timeline equals the Spot screen at every time', () => {
   const nowEpochMs = parseLocalTime('2027-01-07T06:10');
-  const readingArbitrary = fc
-    .integer({min: -500, max: 200})
-    .map(minutes =>
-      createReading('2027-01-07', minutes, {
-        takenAt: formatTimestamp(nowEpochMs + minutes * MINUTE_MS),
-      }),
-    );
+  const readingArbitrary = fc.integer({min: -500, max: 200}).map(minutes =>
+    createReading('2027-01-07', minutes, {
+      takenAt: formatTimestamp(nowEpochMs + minutes * MINUTE_MS),
+    }),
+  );
   fc.assert(
     fc.property(
       fc.array(fc.constantFrom(null, 1, 2, 3), {maxLength: 12}),

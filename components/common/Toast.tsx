@@ -23,6 +23,8 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'notice',
     props: content,
+    // An action must be within thumb reach. Other notices stay clear of the main buttons.
+    position: content.action ? 'bottom' : 'top',
     visibilityTime: content.action || content.isError ? 8000 : 2500,
   });
   AccessibilityInfo.announceForAccessibility(content.text);
@@ -70,10 +72,12 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
+  const {top, bottom} = useSafeAreaInsets();
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={useSafeAreaInsets().top + spacing.xs}
+      topOffset={top + spacing.xs}
+      bottomOffset={bottom + targetSizes.primary + spacing.xxl}
     />
   );
 }

@@ -1,37 +1,28 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  computePlanProgress,
-  getPlanSeason,
-  WEEKDAYS_FROM_MONDAY,
-  type SeasonPlan,
-} from '../../models';
-import {useDipHistory} from '../../services/hooks/dip-history';
+import {WEEKDAYS_FROM_MONDAY, type SeasonPlan} from '../../models';
 import {useFormatter} from '../../services/hooks/formatter';
-import {useTodayIndex} from '../../services/hooks/time';
-import {Facts} from '../common/Facts';
+import {usePlanProgress} from '../../services/hooks/season-plan';
+import {layout} from '../../stylesheets';
 import {ListRow} from '../common/ListRow';
 import {Notice} from '../common/Notice';
 import {ProgressBar} from '../common/ProgressBar';
-import {Caption, Heading} from '../common/Text';
+import {Heading} from '../common/Text';
 import {ShortfallNotice} from './ShortfallNotice';
 
 export function PlanOverview({plan}: {plan: SeasonPlan}) {
   const {t} = useTranslation();
-  const {formatDay, formatSeason, formatSeasonDates, formatWeekday} =
-    useFormatter();
-  const todayIndex = useTodayIndex();
-  const season = getPlanSeason(plan);
-  const progress = computePlanProgress(
-    plan,
-    season,
-    useDipHistory(),
-    todayIndex,
-  );
+  const {formatDay, formatSeasonDates, formatWeekday} = useFormatter();
+  const {season, progress, todayIndex} = usePlanProgress(plan);
   const [nextDayIndex] = progress.upcomingDayIndexes;
+  const progressText = t('plan.progress', {
+    done: progress.dipCount,
+    goal: t('common.dipCount', {count: plan.goal}),
+  });
   const weekdayNames = WEEKDAYS_FROM_MONDAY.filter(weekday =>
     plan.weekdays.includes(weekday),
   ).map(weekday => formatWeekday(weekday, 'longWeekday'));
@@ -47,21 +38,13 @@ export function PlanOverview({plan}: {plan: SeasonPlan}) {
 
   return (
     <>
-      <View>
-        <Heading variant="display">{formatSeason(season)}</Heading>
-        <Caption>{formatSeasonDates(season)}</Caption>
+      <View style={layout.stack}>
+        <Heading>{progressText}</Heading>
+        <ProgressBar
+          label={progressText}
+          fraction={progress.dipCount / plan.goal}
+        />
       </View>
-      <ProgressBar
-        label={t('plan.title')}
-        fraction={progress.dipCount / plan.goal}
-      />
-      <Facts
-        facts={[
-          {label: t('plan.done'), value: String(progress.dipCount)},
-          {label: t('plan.remaining'), value: String(progress.remainingCount)},
-          {label: t('plan.goal'), value: String(plan.goal)},
-        ]}
-      />
       {progress.remainingCount === 0 && (
         <Notice icon={CircleCheck} text={t('plan.reached')} />
       )}
@@ -77,9 +60,14 @@ export function PlanOverview({plan}: {plan: SeasonPlan}) {
           subtitle={describeNextDay()}
         />
         <ListRow
-          icon={CalendarDays}
+          icon={Repeat}
           title={t('plan.weekdays')}
           subtitle={weekdayNames.join(', ')}
+        />
+        <ListRow
+          icon={CalendarRange}
+          title={t('plan.season')}
+          subtitle={formatSeasonDates(season)}
         />
       </View>
     </>

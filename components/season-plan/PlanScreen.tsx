@@ -12,6 +12,7 @@ import {EmptyState} from '../common/EmptyState';
 import {QueryView} from '../common/QueryView';
 import {Screen} from '../common/Screen';
 import {useStackNavigation} from '../routes';
+import {PlanHero} from './PlanHero';
 import {PlanOverview} from './PlanOverview';
 
 export function PlanScreen() {
@@ -32,6 +33,7 @@ export function PlanScreen() {
   return (
     <Screen
       onRefresh={query.refetch}
+      hero={query.data && <PlanHero plan={query.data} />}
       footer={
         query.data && (
           <View style={layout.stretchedRow}>

@@ -1,3 +1,4 @@
 export {CreditsScreen} from './CreditsScreen';
 export {DisplayNameScreen} from './DisplayNameScreen';
 export {SettingsScreen} from './SettingsScreen';
+export {useHealthRevocationToast} from './health-revocation';

@@ -2,15 +2,17 @@ import {area, line} from 'd3-shape';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Circle, Line, Path} from 'react-native-svg';
-import {convertFromCelsius, getLocalTime, type SeriesPoint} from '../../models';
+import {
+  computeAxisRange,
+  convertFromCelsius,
+  getLocalTime,
+  type SeriesPoint,
+} from '../../models';
 import {useFormatter} from '../../services/hooks/formatter';
 import {useTemperatureUnit} from '../../services/hooks/profile';
 import {layout, useColors} from '../../stylesheets';
 import {Chart, type ChartScales} from '../common/Chart';
 import {Caption, Heading} from '../common/Text';
-
-/** A smaller span would make model noise look like a trend. */
-const MIN_SPAN_C = 2;
 
 interface TemperatureChartProps {
   title: string;
@@ -33,7 +35,6 @@ export function TemperatureChart({
   const temperatures = series.flatMap(point => point.tempC ?? []);
   const minTempC = Math.min(...temperatures);
   const maxTempC = Math.max(...temperatures);
-  const paddingC = Math.max(0, MIN_SPAN_C - (maxTempC - minTempC)) / 2;
   const summary = t('spot.chartRange', {
     min: formatTemperature(minTempC),
     max: formatTemperature(maxTempC),
@@ -118,10 +119,7 @@ export function TemperatureChart({
             height={136}
             pointCount={series.length}
             xTicks={xTicks}
-            yDomain={[
-              Math.floor(convertFromCelsius(minTempC - paddingC, unit)),
-              Math.ceil(convertFromCelsius(maxTempC + paddingC, unit)),
-            ]}
+            yDomain={computeAxisRange(minTempC, maxTempC, unit)}
             formatYTick={value => `${formatNumber(value, 0)}°`}
             summary={summary}
             textAlternative={[

@@ -4,12 +4,18 @@ import {feature as createFeature} from 'topojson-client';
 import {MAP_TILE_SIZE, type MapViewProps} from '../../services/interfaces';
 import {useColors} from '../../stylesheets';
 
-const ATLAS_URL = new URL('world-atlas/countries-50m.json', import.meta.url);
+const ATLAS_URL = new URL('world-atlas/countries-10m.json', import.meta.url);
+const COUNTRY_NAME_PATTERN =
+  /Norway|Sweden|Denmark|Finland|Åland|Estonia|Latvia|Lithuania|Poland|Germany|Netherlands/;
 const WHEEL_PIXELS_PER_ZOOM = 300;
 
 async function loadCountries(): Promise<GeoPermissibleObjects> {
   const topology = await (await fetch(ATLAS_URL)).json();
-  return createFeature(topology, topology.objects.countries);
+  const geometries = topology.objects.countries.geometries.filter(
+    ({properties}: {properties: {name: string}}) =>
+      COUNTRY_NAME_PATTERN.test(properties.name),
+  );
+  return createFeature(topology, {type: 'GeometryCollection', geometries});
 }
 
 /** Draws Natural Earth's country outlines in place of map tiles. */
@@ -66,12 +72,13 @@ export function OutlineMap({
         {countries && (
           <path
             d={geoPath(projection)(countries) ?? ''}
-            fill={colors.background}
+            fill={colors.surface}
             stroke={colors.outline}
             strokeWidth={0.5}
           />
         )}
       </svg>
+      <small style={{color: colors.text}}>Outlines: Natural Earth</small>
       {markers.map(({key, lon, lat, label, view, onPress}) => {
         const [left, top] = projection([lon, lat]) ?? [];
         return (

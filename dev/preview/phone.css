@@ -19,8 +19,27 @@ input[type='datetime-local'] {
   font: 18px Roboto;
 }
 
+/* Until it is focused, the field shows the app's date format in place of the browser's. */
+input:not(:focus-within)::-webkit-datetime-edit,
+input:focus-within + span {
+  opacity: 0;
+}
+
+input + span {
+  position: absolute;
+  font: 18px Roboto;
+  pointer-events: none;
+}
+
+@supports not selector(::-webkit-datetime-edit) {
+  input + span {
+    display: none;
+  }
+}
+
 .map {
   position: absolute;
+  background: rgb(8 112 180 / 18%);
   touch-action: none;
 }
 
@@ -32,4 +51,11 @@ input[type='datetime-local'] {
   background: none;
   translate: -50% -50%;
   cursor: pointer;
+}
+
+.map small {
+  position: absolute;
+  bottom: 8px;
+  left: 8px;
+  font: 11px Roboto;
 }

@@ -23,7 +23,7 @@ export function getTokenHash(request: FastifyRequest): string {
 
 export function requireAuthentication(
   router: Router,
-  {pool, clock}: ServerContext,
+  {pool, clock}: Pick<ServerContext, 'pool' | 'clock'>,
 ): void {
   router.decorateRequest('user');
   // preParsing runs after the rate limiter and before the body is read.

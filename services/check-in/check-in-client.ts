@@ -76,10 +76,9 @@ export async function openCheckInClient(
   const startRefusal = createStore<{error: ApiError | null}>({error: null});
   let isClosed = false;
   const reminders = await openReminders(services, userId, t, () => {
-    const {checkIn, isCheckOutQueued} = getState();
-    return checkIn?.state === 'active' && !isCheckOutQueued && !isClosed
-      ? checkIn
-      : null;
+    // A queued check-out keeps its reminder, because the alert is still armed.
+    const {checkIn} = getState();
+    return checkIn?.state === 'active' && !isClosed ? checkIn : null;
   });
 
   function saveState(patch: Partial<CheckInState>): Promise<boolean> {

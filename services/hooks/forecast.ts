@@ -5,7 +5,8 @@ import {useAccount} from '../contexts/account-context';
 import {useSpot} from './spots';
 import {useStoreField} from './store';
 
-const FORECAST_POLL_INTERVAL_MS = 5 * MINUTE_MS;
+const POLL_INTERVAL_MS = 5 * MINUTE_MS;
+const RETRY_INTERVAL_MS = 30_000;
 
 /** Returns the forecast query of a spot, and the inputs of `selectWaterTemperature`. */
 export function useSpotForecast(spotId: string) {
@@ -16,7 +17,8 @@ export function useSpotForecast(spotId: string) {
     queryKey: ['forecast', spotId],
     queryFn: () => api.getForecast(spotId),
     staleTime: MINUTE_MS,
-    refetchInterval: FORECAST_POLL_INTERVAL_MS,
+    refetchInterval: ({state}) =>
+      state.error ? RETRY_INTERVAL_MS : POLL_INTERVAL_MS,
   });
   const forecast = query.data;
   const sources = useMemo(

@@ -1,6 +1,13 @@
 import {useQuery} from '@tanstack/react-query';
+import {
+  computePlanProgress,
+  getPlanSeason,
+  type SeasonPlan,
+} from '../../models';
 import {useAccount} from '../contexts/account-context';
 import {useCacheMutation} from './cache-mutation';
+import {useDipHistory} from './dip-history';
+import {useTodayIndex} from './time';
 
 const SEASON_PLAN_KEY = ['season-plan'];
 
@@ -9,6 +16,16 @@ export function useSeasonPlan() {
     queryKey: SEASON_PLAN_KEY,
     queryFn: useAccount().api.getSeasonPlan,
   });
+}
+
+export function usePlanProgress(plan: SeasonPlan) {
+  const todayIndex = useTodayIndex();
+  const season = getPlanSeason(plan);
+  return {
+    season,
+    todayIndex,
+    progress: computePlanProgress(plan, season, useDipHistory(), todayIndex),
+  };
 }
 
 export function useSaveSeasonPlan() {

@@ -27,7 +27,6 @@ const INITIAL_CURSOR = {cursor: null, unreadableKeys: [], isRestored: false};
 
 export interface SyncState {
   isRestored: boolean;
-  hasFailed: boolean;
   /** Set between the pages of a pull. */
   progress: {receivedCount: number; totalCount: number} | null;
 }
@@ -89,7 +88,6 @@ export async function openLogSync(
   );
   const {getState, setState, subscribe} = createStore<SyncState>({
     isRestored: cursorDocument.getState().isRestored,
-    hasFailed: false,
     progress: null,
   });
 
@@ -147,14 +145,14 @@ export async function openLogSync(
       const progress = response.hasMore
         ? {receivedCount, totalCount: receivedCount + response.remainingCount}
         : null;
-      setState({isRestored, hasFailed: false, progress});
+      setState({isRestored, progress});
       hasMorePages = response.hasMore || isPushFull;
     }
   }
 
   const task = createRetryingTask(() =>
     exchangeAllPages().catch(error => {
-      setState({hasFailed: true, progress: null});
+      setState({progress: null});
       throw error;
     }),
   );

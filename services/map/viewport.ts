@@ -51,8 +51,8 @@ export function fitCamera(
   }
 
   function fitAxis(coordinates: number[], points: number) {
-    const min = Math.min(...coordinates);
-    const max = Math.max(...coordinates);
+    const min = coordinates.reduce((left, right) => Math.min(left, right));
+    const max = coordinates.reduce((left, right) => Math.max(left, right));
     return {
       center: (min + max) / 2,
       zoom: computeZoom(max - min, points - 2 * FIT_MARGIN_POINTS),

@@ -12,7 +12,7 @@ import {
 import {useFormatter} from '../../../services/hooks/formatter';
 import {useTemperatureUnit} from '../../../services/hooks/profile';
 import {spacing} from '../../../stylesheets';
-import {MINUS_SIGN, MISSING_VALUE} from '../../../translation/formatter';
+import {MINUS_SIGN} from '../../../translation/formatter';
 import {IconButton} from '../Button';
 import {Field} from './Field';
 import {NumberInput, Stepper} from './Stepper';
@@ -72,7 +72,6 @@ export function TemperatureField({
         <NumberInput
           aria-label={label}
           inputMode="decimal"
-          placeholder={MISSING_VALUE}
           unit={unitSymbol}
           value={text}
           isInvalid={fieldState.invalid}
