@@ -14,6 +14,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout, lightColors, radii, typography} from '../stylesheets';
 import {CheckInBar} from './check-in';
+import {Icon} from './common/Icon';
 import {HEADER_OPTIONS} from './common/Navigation';
 import {GroupsScreen} from './groups';
 import {LogDipHeaderButton, LogScreen} from './log';
@@ -26,13 +27,13 @@ const TAB_BAR_HEIGHT = 62;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-function createTabOptions(title: string, Icon: LucideIcon) {
+function createTabOptions(title: string, icon: LucideIcon) {
   return {
     title,
-    tabBarIcon: ({focused, color}: {focused: boolean; color: string}) => (
+    tabBarIcon: ({focused}: {focused: boolean}) => (
       <View
         style={[layout.centered, styles.icon, focused && styles.focusedIcon]}>
-        <Icon size={22} color={color} />
+        <Icon icon={icon} color="onBrand" />
       </View>
     ),
   };

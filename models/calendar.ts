@@ -7,12 +7,15 @@ import timeZoneData from '../assets/time-zone.json';
 import {DAY_MS, MINUTE_MS} from './time';
 
 export const TIME_ZONE = 'Europe/Oslo';
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 /** Weekday numbers (0 is Sunday) in display order. */
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 /** Day index 0, 1970-01-01, is a Thursday. */
 const EPOCH_DAYS_AFTER_MONDAY = 3;
+const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
+/** Shorter than the time between any two of the zone's transitions. */
+const OFFSET_PERIOD_MS = 14 * DAY_MS;
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 function loadTimeZone() {
@@ -35,16 +38,29 @@ export function parseLocalTime(text: string): number {
   return moment.tz(text, moment.ISO_8601, true, TIME_ZONE).valueOf();
 }
 
+/** Holds the offset of each period, or null for a period that contains a transition. */
+const offsetsByPeriod = new Map<number, number | null>();
+
+/** Returns minutes west of UTC. The cache spares a binary search per dip, half the cost of grouping a log. */
+function getZoneOffset(epochMs: number): number {
+  const periodIndex = Math.floor(epochMs / OFFSET_PERIOD_MS);
+  let offset = offsetsByPeriod.get(periodIndex);
+  if (offset === undefined) {
+    const startOffset = timeZone.utcOffset(periodIndex * OFFSET_PERIOD_MS);
+    const endOffset = timeZone.utcOffset((periodIndex + 1) * OFFSET_PERIOD_MS);
+    offset = startOffset === endOffset ? startOffset : null;
+    offsetsByPeriod.set(periodIndex, offset);
+  }
+  return offset ?? timeZone.utcOffset(epochMs);
+}
+
 export function getLocalTime(epochMs: number): {
   dayIndex: number;
   minuteOfDay: number;
 } {
-  const localMs = epochMs - timeZone.utcOffset(epochMs) * MINUTE_MS;
-  const dayIndex = Math.floor(localMs / DAY_MS);
-  return {
-    dayIndex,
-    minuteOfDay: Math.floor((localMs - dayIndex * DAY_MS) / MINUTE_MS),
-  };
+  const minuteIndex = Math.floor(epochMs / MINUTE_MS) - getZoneOffset(epochMs);
+  const dayIndex = Math.floor(minuteIndex / MINUTES_PER_DAY);
+  return {dayIndex, minuteOfDay: minuteIndex - dayIndex * MINUTES_PER_DAY};
 }
 
 export function getDayIndex(epochMs: number): number {

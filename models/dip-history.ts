@@ -17,7 +17,7 @@ export interface WeekGroup<Item = Dip> {
   entries: HistoryEntry<Item>[];
 }
 
-export interface SeasonGroup<Item = Dip> {
+interface SeasonGroup<Item = Dip> {
   season: Season;
   entries: HistoryEntry<Item>[];
 }
@@ -29,20 +29,26 @@ export interface DipHistory<Item = Dip> {
   seasons: SeasonGroup<Item>[];
 }
 
+/** Takes any order. Sorting within each week keeps the cost linear in the number of dips. */
 export function groupByWeek<Item>(
-  sortedEntries: readonly HistoryEntry<Item>[],
+  entries: readonly HistoryEntry<Item>[],
 ): WeekGroup<Item>[] {
-  const groups: WeekGroup<Item>[] = [];
-  let group: WeekGroup<Item> | undefined;
-  for (const entry of sortedEntries) {
+  const groups = new Map<number, WeekGroup<Item>>();
+  entries.forEach(entry => {
     const weekIndex = getWeekIndex(entry.dayIndex);
-    if (group?.weekIndex !== weekIndex) {
-      group = {weekIndex, entries: []};
-      groups.push(group);
+    const group = groups.get(weekIndex);
+    if (group) {
+      group.entries.push(entry);
+    } else {
+      groups.set(weekIndex, {weekIndex, entries: [entry]});
     }
-    group.entries.push(entry);
-  }
-  return groups;
+  });
+  groups.forEach(group =>
+    group.entries.sort((left, right) => right.epochMs - left.epochMs),
+  );
+  return [...groups.values()].sort(
+    (left, right) => right.weekIndex - left.weekIndex,
+  );
 }
 
 function groupBySeason<Item>(
@@ -60,22 +66,20 @@ function groupBySeason<Item>(
   return groups;
 }
 
+function createEntry<Item extends DipTiming>(dip: Item): HistoryEntry<Item> {
+  const epochMs = Date.parse(dip.startedAt);
+  const {dayIndex, minuteOfDay} = getLocalTime(epochMs);
+  return {dip, epochMs, dayIndex, minuteOfDay};
+}
+
 export function buildDipHistory<Item extends DipTiming>(
   dips: readonly Item[],
 ): DipHistory<Item> {
-  const entries = dips
-    .filter(dip => !dip.deleted)
-    .map(dip => {
-      const epochMs = Date.parse(dip.startedAt);
-      const {dayIndex, minuteOfDay} = getLocalTime(epochMs);
-      return {dip, epochMs, dayIndex, minuteOfDay};
-    })
-    .sort((left, right) => right.epochMs - left.epochMs);
-  return {
-    entries,
-    weeks: groupByWeek(entries),
-    seasons: groupBySeason(entries),
-  };
+  const weeks = groupByWeek(dips.filter(dip => !dip.deleted).map(createEntry));
+  const entries = ([] as HistoryEntry<Item>[]).concat(
+    ...weeks.map(week => week.entries),
+  );
+  return {entries, weeks, seasons: groupBySeason(entries)};
 }
 
 export function getSeasonEntries<Item>(

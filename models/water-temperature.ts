@@ -36,7 +36,7 @@ export function findNearestObservation(
   return nearest;
 }
 
-export function isReadingCurrent(
+function isReadingCurrent(
   reading: Pick<UserReading, 'takenAt'>,
   epochMs: number,
 ): boolean {

@@ -9,7 +9,7 @@ import {
 } from './water-temperature';
 
 /** A widget cannot refresh the forecast, so it shows no value this long after the app last ran. */
-export const WATER_TIMELINE_DURATION_MS = 2 * DAY_MS;
+const WATER_TIMELINE_DURATION_MS = 2 * DAY_MS;
 
 /** Offsets from an hourly row at which it can become, or stop being, the nearest one. */
 const OBSERVATION_BOUNDARY_OFFSETS_MS = [

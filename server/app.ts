@@ -1,6 +1,5 @@
 import accepts from '@fastify/accepts';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import createFastify, {LogController} from 'fastify';
 import {
@@ -27,6 +26,12 @@ import {registerSyncRoute} from './sync/routes';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 const SHUTDOWN_TIMEOUT_MS = 15_000;
+const RESPONSE_HEADERS = {
+  // Keeps account data out of proxies and out of the phone's HTTP cache, which sign-out does not clear.
+  'Cache-Control': 'no-store',
+  'Strict-Transport-Security': 'max-age=31536000',
+  'X-Content-Type-Options': 'nosniff',
+};
 
 export async function buildApp(context: ServerContext): Promise<Router> {
   const {settings, pool, clock} = context;
@@ -53,7 +58,9 @@ export async function buildApp(context: ServerContext): Promise<Router> {
     ).unref();
   });
 
-  await app.register(helmet);
+  app.addHook('onRequest', async (_, reply) => {
+    reply.headers(RESPONSE_HEADERS);
+  });
   await app.register(accepts);
   await app.register(compress, {
     encodings: ['gzip'],

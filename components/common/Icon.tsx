@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useColors, type ColorName} from '../../stylesheets';
 
@@ -9,11 +10,13 @@ interface IconProps {
 }
 
 /** Decorative: the surrounding text or control carries the meaning. */
-export function Icon({icon: Glyph, color = 'accent', size = 22}: IconProps) {
-  const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={colors[color]} />
-    </View>
-  );
-}
+export const Icon = memo(
+  ({icon: Glyph, color = 'accent', size = 22}: IconProps) => {
+    const colors = useColors();
+    return (
+      <View aria-hidden>
+        <Glyph size={size} color={colors[color]} />
+      </View>
+    );
+  },
+);

@@ -7,7 +7,7 @@ import {signInTestAccount, type TestAccountOptions} from './test-accounts';
 import {startDevBackend, type DevBackendOptions} from '.';
 
 /** Thursday 2027-01-07, 07:10 in Oslo. */
-export const SCRATCH_START_EPOCH_MS = Date.parse('2027-01-07T06:10:00Z');
+const SCRATCH_START_EPOCH_MS = Date.parse('2027-01-07T06:10:00Z');
 
 /** Starts a dev backend on its own copy of the database at `templateUrl`, for tests and benchmarks. */
 export async function startScratchBackend(

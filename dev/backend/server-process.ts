@@ -10,7 +10,7 @@ export function spawnEntry(
 ) {
   const child = spawn(
     process.execPath,
-    ['--import', 'tsx', ...entryArguments],
+    ['--require', 'tsx/cjs', ...entryArguments],
     {
       cwd: path.join(__dirname, '../..'),
       env: {PATH: process.env.PATH, ...environment},

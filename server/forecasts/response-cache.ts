@@ -1,3 +1,4 @@
+import {gzipSync} from 'node:zlib';
 import type {FastifyBaseLogger} from 'fastify';
 import {LRUCache} from 'lru-cache';
 import {
@@ -18,14 +19,16 @@ import {
 } from './queries';
 import {refreshForecastIfDue} from './refresh';
 
-/** At about 40 kB per spot, the cache holds at most 20 MB. */
-const MAX_CACHED_SPOTS = 500;
+/** At under 80 kB per spot, the cache holds at most 24 MB. */
+const MAX_CACHED_SPOTS = 300;
+
+type BodiesByEncoding = Record<'identity' | 'gzip', Buffer>;
 
 interface CacheEntry {
   createdEpochMs: number;
   expiresEpochMs: number;
   /** Null when no source has answered for the spot. */
-  bodiesByTier: Record<Tier, Buffer> | null;
+  bodiesByTier: Record<Tier, BodiesByEncoding> | null;
 }
 
 function getFeelsLikeTemperature({
@@ -41,10 +44,11 @@ function serializeForecast(
   forecast: Forecast,
   tier: Tier,
   nowEpochMs: number,
-): Buffer {
+): BodiesByEncoding {
   const horizon = formatTimestamp(nowEpochMs + FORECAST_HORIZON_MS[tier]);
   const observations = forecast.observations.filter(row => row.time <= horizon);
-  return Buffer.from(JSON.stringify({...forecast, observations}));
+  const identity = Buffer.from(JSON.stringify({...forecast, observations}));
+  return {identity, gzip: gzipSync(identity)};
 }
 
 /**
@@ -101,7 +105,10 @@ export function createForecastResponseCache(
   });
 
   return {
-    async getResponseBody(spot: Spot, tier: Tier): Promise<Buffer | undefined> {
+    async getResponseBodies(
+      spot: Spot,
+      tier: Tier,
+    ): Promise<BodiesByEncoding | undefined> {
       const nowEpochMs = clock.getTime();
       let entry = cache.get(spot);
       if (

@@ -11,19 +11,26 @@ export function registerForecastRoutes(
 
   router.get(
     '/spots/:id/observations',
-    {schema: {params: spotParamsSchema}},
-    async ({user, params}, reply) => {
-      const body = await cache.getResponseBody(
+    // The cache holds compressed bodies.
+    {schema: {params: spotParamsSchema}, compress: false},
+    async (request, reply) => {
+      const {user, params} = request;
+      const bodies = await cache.getResponseBodies(
         getSpot(context, params.id),
         user.tier,
       );
-      if (!body) {
+      if (!bodies) {
         throw new ApiError(
           'forecast_unavailable',
           `The source failed, and spot ${params.id} has no cached forecast`,
         );
       }
-      return reply.type('application/json; charset=utf-8').send(body);
+      reply
+        .type('application/json; charset=utf-8')
+        .header('Vary', 'Accept-Encoding');
+      return request.encodings(['gzip'])
+        ? reply.header('Content-Encoding', 'gzip').send(bodies.gzip)
+        : reply.send(bodies.identity);
     },
   );
 }

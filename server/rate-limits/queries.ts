@@ -2,7 +2,7 @@
 import {ApiError} from '../../models';
 import {queryOptionalRow, type Queryable} from '../database/pool';
 
-export interface RateLimit {
+interface RateLimit {
   name: string;
   maxAttempts: number;
   windowMs: number;

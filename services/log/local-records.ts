@@ -7,7 +7,7 @@ import type {KeyValueStorage} from '../interfaces';
 import {getAccountKey} from '../storage/keys';
 import {createShardedTable, type ShardedTable} from '../storage/sharded-table';
 
-export type SyncStatus = 'pending' | 'synced' | 'rejected';
+type SyncStatus = 'pending' | 'synced' | 'rejected';
 export type LocalRecord<Item extends SyncedRecord = SyncedRecord> = Item & {
   syncStatus: SyncStatus;
 };

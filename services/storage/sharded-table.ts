@@ -11,7 +11,7 @@ import {decodeValue, encodeValue, type StorageFormat} from './format';
 /** Part of the stored format, with `getShardIndex`. */
 const SHARD_COUNT = 64;
 
-export interface TableState<Row> {
+interface TableState<Row> {
   status: 'loading' | 'ready' | 'failed';
   rows: readonly Row[];
   unreadableKeys: readonly string[];
