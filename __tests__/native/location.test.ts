@@ -55,3 +55,13 @@ test.each([
     {failure},
   );
 });
+
+test('error code 2 means disabled location only on Android', async () => {
+  const geolocation = {getCurrentPosition: (_, onError) => onError({code: 2})};
+  expect(await createLocationProvider(geolocation, {}).getPosition()).toEqual({
+    failure: 'disabled',
+  });
+  expect(await createLocationProvider(geolocation, null).getPosition()).toEqual(
+    {failure: 'unavailable'},
+  );
+});

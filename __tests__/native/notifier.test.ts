@@ -1,6 +1,6 @@
 import {createNotifier} from '../../services/native/notifier';
 
-function createLibrary(settings) {
+function createLibrary(settings, isChannelBlocked = false) {
   return {
     AlarmType: {SET_EXACT_AND_ALLOW_WHILE_IDLE: 3},
     AndroidImportance: {HIGH: 4},
@@ -9,6 +9,7 @@ function createLibrary(settings) {
     TriggerType: {TIMESTAMP: 0},
     default: {
       getNotificationSettings: async () => settings,
+      isChannelBlocked: async () => isChannelBlocked,
       createChannel: jest.fn(),
       displayNotification: async () => 'immediate-id',
       createTriggerNotification: jest.fn(async () => 'trigger-id'),
@@ -31,6 +32,14 @@ test.each([
     ).toBe(expectedPermission);
   },
 );
+
+test('a blocked Android channel is a denial', async () => {
+  const library = createLibrary(
+    {authorizationStatus: 1, android: {alarm: 1}},
+    true,
+  );
+  expect(await createNotifier(library).getPermission()).toBe('denied');
+});
 
 test('a future reminder uses an exact alarm on its channel, and a due one is displayed', async () => {
   const library = createLibrary();

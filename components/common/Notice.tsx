@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {StyleSheet, View} from 'react-native';
 import {layout, radii, spacing, useColors} from '../../stylesheets';
+import {useAnnouncement} from './announcement';
 import {useErrorText} from './error-text';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -39,10 +40,10 @@ export function Notice({
 }: NoticeProps) {
   const {background, foreground, defaultIcon} = TONES[tone];
   const backgroundColor = useColors()[background];
+  useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.notice, {backgroundColor}]}>
       <Icon icon={icon ?? defaultIcon} color={foreground} size={20} />
       <View style={layout.fill}>

@@ -1,9 +1,9 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {HeaderHeightContext} from '@react-navigation/elements';
 import {useContext, type PropsWithChildren, type ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, layout, spacing} from '../../stylesheets';
+import {KeyboardAvoidingArea} from './KeyboardAvoidingArea';
 import {useRefreshControl} from './refresh-control';
 
 interface ScreenProps extends PropsWithChildren {
@@ -18,16 +18,11 @@ export function Screen({hero, footer, onRefresh, children}: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const headerHeight = useContext(HeaderHeightContext);
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <View
       style={[styles.screen, !isAboveTabBar && {paddingBottom: insets.bottom}]}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        enabled={!isAboveTabBar}
-        keyboardVerticalOffset={headerHeight}
-        style={layout.fill}>
+      <KeyboardAvoidingArea enabled={!isAboveTabBar}>
         <ScrollView
           tabIndex={0}
           contentContainerStyle={styles.content}
@@ -37,7 +32,7 @@ export function Screen({hero, footer, onRefresh, children}: ScreenProps) {
           <View style={[styles.content, layout.section]}>{children}</View>
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingArea>
     </View>
   );
 }

@@ -48,7 +48,10 @@ function ConfirmationDialog({
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.container}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.container}>
         <View style={styles.dialog}>
           <Heading variant="title">{title}</Heading>
           <Text color="textMuted">{text}</Text>

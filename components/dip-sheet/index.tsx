@@ -24,6 +24,8 @@ export function DipSheetProvider({children}: PropsWithChildren) {
   return (
     <DipSheetContext value={openDipSheet}>
       <View
+        // Otherwise the next prop toggles view flattening, which reparents the native navigator.
+        collapsable={false}
         importantForAccessibility={sheet ? 'no-hide-descendants' : 'auto'}
         style={layout.fill}>
         {children}

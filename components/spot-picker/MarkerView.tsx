@@ -14,6 +14,7 @@ export function MarkerView({
 }) {
   return (
     <View
+      collapsable={false}
       style={[layout.centered, styles.marker, isSelected && styles.selected]}>
       {spotCount === undefined ? (
         <Icon icon={WavesLadder} color="onBrand" size={20} />

@@ -13,6 +13,7 @@ import {useRecentSpots} from '../../services/hooks/recent-spots';
 import {layout, spacing} from '../../stylesheets';
 import {IconButton} from '../common/Button';
 import {Chip, ChipRow} from '../common/Chip';
+import {KeyboardAvoidingArea} from '../common/KeyboardAvoidingArea';
 import {ErrorNotice} from '../common/Notice';
 import {Spinner} from '../common/Spinner';
 import {LocationFailureNotice} from './LocationFailureNotice';
@@ -72,7 +73,7 @@ export function SpotPicker({
   }
 
   return (
-    <View style={layout.fill}>
+    <KeyboardAvoidingArea>
       <View style={[layout.stretchedRow, layout.gutter, styles.searchRow]}>
         <SearchField text={searchText} onChangeText={changeSearchText} />
         {MapView && (
@@ -125,7 +126,7 @@ export function SpotPicker({
           onSelect={selection.mutate}
         />
       )}
-    </View>
+    </KeyboardAvoidingArea>
   );
 }
 

@@ -3,19 +3,27 @@ import type Geolocation from 'react-native-geolocation-service';
 import {MINUTE_MS} from '../../models';
 import type {LocationFailure, LocationProvider} from '../interfaces';
 
-const FAILURES_BY_ERROR_CODE: Record<number, LocationFailure> = {
-  1: 'denied',
-  3: 'timeout',
-  5: 'disabled',
+const POSITION_OPTIONS = {
+  // The library defaults both to unlimited.
+  timeout: 15_000,
+  maximumAge: 5 * MINUTE_MS,
+  // The picker locates when it opens, which must not raise Android's settings dialog.
+  showLocationDialog: false,
+  forceRequestLocation: true,
 };
-/** The library defaults both to unlimited. */
-const POSITION_OPTIONS = {timeout: 15_000, maximumAge: 5 * MINUTE_MS};
 
 /** `androidPermissions` is null on iOS. */
 export function createLocationProvider(
   geolocation: typeof Geolocation,
   androidPermissions: typeof PermissionsAndroid | null,
 ): LocationProvider {
+  const failuresByErrorCode: Record<number, LocationFailure> = {
+    1: 'denied',
+    // Android reports turned-off location as "position unavailable".
+    2: androidPermissions ? 'disabled' : 'unavailable',
+    3: 'timeout',
+    5: 'disabled',
+  };
   return {
     async requestPermission() {
       if (!androidPermissions) {
@@ -34,7 +42,7 @@ export function createLocationProvider(
           ({coords}) =>
             resolve({position: {lat: coords.latitude, lon: coords.longitude}}),
           ({code}) =>
-            resolve({failure: FAILURES_BY_ERROR_CODE[code] ?? 'unavailable'}),
+            resolve({failure: failuresByErrorCode[code] ?? 'unavailable'}),
           POSITION_OPTIONS,
         ),
       ),

@@ -15,7 +15,10 @@ export function createNotifier(
   async function getPermission(): Promise<NotificationPermission> {
     const {authorizationStatus, android} =
       await client.getNotificationSettings();
-    if (authorizationStatus < library.AuthorizationStatus.AUTHORIZED) {
+    if (
+      authorizationStatus < library.AuthorizationStatus.AUTHORIZED ||
+      (await client.isChannelBlocked(CHANNEL_ID))
+    ) {
       return 'denied';
     }
     return android.alarm === library.AndroidNotificationSetting.DISABLED

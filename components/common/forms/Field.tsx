@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ValidationCode} from '../../../models';
 import {spacing} from '../../../stylesheets';
+import {useAnnouncement} from '../announcement';
 import {Caption} from '../Text';
 
 export interface FieldProps extends PropsWithChildren {
@@ -17,13 +18,16 @@ export interface FieldProps extends PropsWithChildren {
 
 export function Field({label, hint, error, limits, children}: FieldProps) {
   const {t} = useTranslation();
+  const errorText =
+    error && t(`validation.${error.message as ValidationCode}`, {...limits});
+  useAnnouncement(errorText);
   return (
     <View style={styles.field}>
       <Caption variant="captionStrong">{label}</Caption>
       {children}
       {error && (
-        <Caption role="alert" aria-live="polite" color="danger">
-          {t(`validation.${error.message as ValidationCode}`, {...limits})}
+        <Caption role="alert" color="danger">
+          {errorText}
         </Caption>
       )}
       {!error && hint ? <Caption>{hint}</Caption> : null}

@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 
 /** Validates and submits `form`, one submission at a time. A rejection becomes `error`, and the values stay. */
 export function useSubmission<Values extends FieldValues, Output>(
@@ -16,7 +17,10 @@ export function useSubmission<Values extends FieldValues, Output>(
     isSubmittingRef.current = true;
     setError(null);
     await form
-      .handleSubmit(output => onSubmit(output))()
+      .handleSubmit(output => {
+        Keyboard.dismiss();
+        return onSubmit(output);
+      })()
       .catch(setError);
     isSubmittingRef.current = false;
   }
