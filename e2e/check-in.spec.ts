@@ -111,3 +111,26 @@ test('offline, Start is refused and a check-out is queued until the connection r
   await phone.setDeviceState({network: 'online'});
   await expect(phone.findText('You have checked out')).toBeVisible();
 });
+
+test('a double tap neither starts a check-in nor ends one', async ({
+  openPhone,
+  backend,
+}) => {
+  const phone = await openCheckInForm({openPhone, backend});
+  await phone.tapControl('Add a buddy');
+  await phone.findField('Name').fill('Other buddy');
+  await phone.findField('Mobile number').fill('+46701740606');
+  await phone.doubleTapControl('Save', 'Check out within');
+  await phone.setDeviceState({network: 'hanging'});
+  await phone.tapControl('Start check-in');
+  await expect(phone.findText('It may still have started')).toBeVisible();
+  expect(await listCheckIns(backend)).toEqual([]);
+
+  await phone.advanceClock(3 * MINUTE_MS);
+  await phone.setDeviceState({network: 'online'});
+  await phone.doubleTapControl('Try again', 'Check out by');
+  await phone.tapControl('+10 min');
+  await expect(
+    phone.findText('You have used your one extension'),
+  ).toBeVisible();
+});

@@ -72,3 +72,21 @@ test('acceptance 11: an unknown code gives "Code not found", and offline the cod
   await phone.tapControl('Join group');
   await expect(phone.page.getByRole('alert')).toHaveText('Code not found');
 });
+
+test('a join that completes after the user has gone back keeps the tabs', async ({
+  openPhone,
+  backend,
+}) => {
+  const {code} = await (await backend.createAccount()).api.createGroup('Club');
+  const phone = await openPhone(await backend.createAccount());
+  const interceptedRoutes = [];
+  await phone.page.route('**/groups/join', route =>
+    interceptedRoutes.push(route),
+  );
+  await joinGroup(phone, code);
+  await phone.goBack();
+  await phone.tapControl('Discard');
+  await interceptedRoutes[0].continue();
+  await expect(phone.findControl(/^Club/)).toBeVisible();
+  await expect(phone.findControl('Spot', 'tab')).toBeVisible();
+});

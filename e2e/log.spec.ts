@@ -51,6 +51,16 @@ test('acceptance 5: deleting the coldest dip changes the figure from 1 °C to 3 
   await expect(coldestFigure).toHaveText('1.0 °C');
 });
 
+test('a double tap on Log dip opens a sheet that saves', async ({
+  openPhone,
+  backend,
+}) => {
+  const phone = await openPhone(await backend.createAccount());
+  await phone.doubleTapControl('Log dip', 'Time in the water');
+  await saveSheet(phone);
+  await expect(phone.dipRows).toHaveCount(1);
+});
+
 test('an untouched temperature follows the spot and time, and a typed one never changes', async ({
   openPhone,
   backend,

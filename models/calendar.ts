@@ -41,7 +41,7 @@ export function parseLocalTime(text: string): number {
 /** Holds the offset of each period, or null for a period that contains a transition. */
 const offsetsByPeriod = new Map<number, number | null>();
 
-/** Returns minutes west of UTC. The cache spares a binary search per dip, half the cost of grouping a log. */
+/** Returns minutes west of UTC. The cache avoids a binary search per dip, half the cost of grouping a log. */
 function getZoneOffset(epochMs: number): number {
   const periodIndex = Math.floor(epochMs / OFFSET_PERIOD_MS);
   let offset = offsetsByPeriod.get(periodIndex);

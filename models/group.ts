@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {createIssueOptions} from './errors';
-import {createNameSchema, normalizeText} from './fields';
+import {createNameSchema, idSchema, normalizeText} from './fields';
 
 export const MAX_GROUP_MEMBERS = 200;
 export const MAX_GROUPS_PER_USER = 50;
@@ -20,6 +20,12 @@ export interface Group {
 export const groupInputSchema = z.object({
   name: createNameSchema(MAX_GROUP_NAME_LENGTH),
 });
+
+/** The client's `id` makes a retried creation idempotent. */
+export const groupCreationSchema = groupInputSchema.extend({
+  id: idSchema.optional(),
+});
+export type GroupCreation = z.infer<typeof groupCreationSchema>;
 
 function normalizeGroupCode(text: string): string {
   return normalizeText(text)

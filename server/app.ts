@@ -50,7 +50,7 @@ export async function buildApp(context: ServerContext): Promise<Router> {
   app.setValidatorCompiler(validatorCompiler);
   registerErrorHandlers(app);
   app.addHook('preClose', async () => {
-    // Fastify closes only idle connections. These lines close busy ones after their response, and silent ones.
+    // Fastify closes only idle connections. A busy one closes after its response, or at the timeout.
     app.server.keepAliveTimeout = 1;
     setTimeout(
       () => app.server.closeAllConnections(),
@@ -60,6 +60,8 @@ export async function buildApp(context: ServerContext): Promise<Router> {
 
   app.addHook('onRequest', async (_, reply) => {
     reply.headers(RESPONSE_HEADERS);
+    // Phones correct their check-in countdown by this header, so it follows the injected clock.
+    reply.header('Date', new Date(clock.getTime()).toUTCString());
   });
   await app.register(accepts);
   await app.register(compress, {

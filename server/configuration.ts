@@ -66,10 +66,10 @@ export function parseEnvironment<Output>(
     {error: issue => (issue.input === undefined ? 'required' : undefined)},
   );
   if (!result.success) {
-    const problems = result.error.issues.map(
+    const validationErrors = result.error.issues.map(
       issue => `${String(issue.path[0])}: ${issue.message}`,
     );
-    throw new Error(`Invalid configuration. ${problems.join('; ')}`);
+    throw new Error(`Invalid configuration. ${validationErrors.join('; ')}`);
   }
   return result.data;
 }

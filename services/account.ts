@@ -1,5 +1,6 @@
 import {resolveLanguage, type SignInResponse} from '../models';
 import {getTranslator} from '../translation';
+import {trackClockOffset} from './api/clock-offset';
 import {createApi} from './api/endpoints';
 import {createHttpClient} from './api/http-client';
 import {openCheckInClient} from './check-in/check-in-client';
@@ -18,7 +19,11 @@ export async function openAccount(
   {token, user}: SignInResponse,
   onUnauthorized: () => void,
 ) {
-  const {storage, transport} = services;
+  const {storage} = services;
+  const {getClockOffset, ...transport} = trackClockOffset(
+    services.transport,
+    services.clock,
+  );
   const language = resolveLanguage(services.languageTags);
   const abortController = new AbortController();
   const {signal} = abortController;
@@ -40,10 +45,8 @@ export async function openAccount(
     ]);
   // Opened last, because it starts a timer that a failure above would leak.
   const checkInClient = await openCheckInClient(
-    services,
+    {...services, api, t: getTranslator(language), getClockOffset},
     user.id,
-    api,
-    getTranslator(language),
   );
   log.dips.subscribe(() => {
     if (log.dips.getState().status === 'ready') {

@@ -22,7 +22,7 @@ export async function openProfile(
   return {
     getState,
     subscribe,
-    /** Ignores a response that a later refresh or an update has overtaken. */
+    /** Ignores a response that a later refresh or an update has superseded. */
     async refreshUser(): Promise<void> {
       const requestNumber = ++requestCount;
       const user = await api.getUser();

@@ -4,8 +4,8 @@ import {createThemedStyles} from './theme';
 import {typography} from './typography';
 
 export const layout = StyleSheet.create({
-  fill: {flex: 1},
-  shrink: {flexShrink: 1},
+  fill: {flex: 1, minWidth: 0},
+  shrink: {flexShrink: 1, minWidth: 0},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   stretchedRow: {flexDirection: 'row', gap: spacing.sm},
   stack: {gap: spacing.sm},

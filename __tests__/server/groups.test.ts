@@ -81,6 +81,11 @@ test('250 concurrent joins leave exactly 200 members', async () => {
   expect((await owner.api.joinGroup(group.code)).memberCount).toBe(200);
 });
 
+test('a retried creation returns the same group', async () => {
+  expect(await owner.api.createGroup(group.name, group.id)).toEqual(group);
+  expect(await owner.api.listGroups()).toHaveLength(1);
+});
+
 test('failed joins are rate-limited', async () => {
   const {api} = await backend.createAccount();
   const codes = await Promise.all(

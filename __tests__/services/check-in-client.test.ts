@@ -108,6 +108,35 @@ test('a refusal is reported, and another phone’s check-in is adopted', async (
   expect(getClient().getState()).toMatchObject({pendingStart: null, checkIn});
 });
 
+test('a phone whose clock is 8 minutes slow counts down and reminds by server time', async () => {
+  device.setState({clockOffsetMs: backend.clock.offsetMs - 8 * MINUTE_MS});
+  await startCheckIn();
+  expect(listReminderMinutes(getClient().getState().checkIn)).toEqual([
+    expect.closeTo(15 - 8, 0),
+  ]);
+  await device.restartApp();
+  expect(
+    (getClient().getServerTime() - backend.clock.getTime()) / MINUTE_MS,
+  ).toBeCloseTo(0, 0);
+});
+
+test('an unconfirmed Start has a reminder', async () => {
+  device.setState({network: 'droppingResponses'});
+  await startCheckIn();
+  expect(listReminderMinutes(getClient().getState().pendingStart)).toEqual([
+    15,
+  ]);
+});
+
+test('a Start whose id cannot be stored is not sent', async () => {
+  device.setState({storageMode: 'failingWrites'});
+  await expect(startCheckIn()).rejects.toThrow('could not be stored');
+  expect([
+    getClient().getState().pendingStart,
+    await listServerStates(),
+  ]).toEqual([null, []]);
+});
+
 test('failing storage blocks no check-out', async () => {
   await startCheckIn();
   device.setState({storageMode: 'failingWrites'});

@@ -73,7 +73,7 @@ export async function createPopulatedAccount(backend, accountOptions) {
     'PUT /season-plan': {body: {...plan, goal: 1}},
     'DELETE /season-plan': {},
     'GET /groups': {},
-    'POST /groups': {body: {name: 'Other group'}},
+    'POST /groups': {body: {id: group.id, name: 'Other group'}},
     'POST /groups/join': {body: {code: 'ZZZZZZ'}},
     'GET /groups/:id/leaderboard': {id: group.id},
     'PATCH /groups/:id': {id: group.id, body: {name: 'Changed'}},

@@ -39,11 +39,14 @@ export function AddBuddyScreen({navigation}: ScreenProps<'AddBuddy'>) {
   async function addBuddy(input: BuddyInput) {
     const buddy = await addMutation.mutateAsync(input);
     void preferences.saveState({selectedBuddyId: buddy.id});
-    navigation.goBack();
   }
 
   return (
-    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={addBuddy}>
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={addBuddy}
+      onSuccess={navigation.goBack}>
       <TextField
         name="name"
         label={t('buddies.name')}

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {useAccount} from '../../services/contexts/account-context';
 import type {OpenCheckIn} from '../../services/hooks/check-in';
 import {Button} from '../common/Button';
+import {useIsPastDoubleTap} from '../common/double-tap';
 import {useUrlOpener} from '../common/Link';
-import {useIsPastDoubleTap} from './double-tap';
 
 export function CheckInActions({
   openCheckIn: {phase, buddyName, buddyPhoneE164},
@@ -16,7 +16,8 @@ export function CheckInActions({
   const {checkInClient} = useAccount();
   const openUrl = useUrlOpener();
   const retryMutation = useMutation({mutationFn: checkInClient.retryStart});
-  const isPastDoubleTap = useIsPastDoubleTap();
+  // Check out appears where Start and Try again were.
+  const isPastDoubleTap = useIsPastDoubleTap(phase === 'unconfirmed');
 
   if (phase === 'unconfirmed') {
     return (

@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useIsFocused} from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -12,12 +13,13 @@ import {
   formatPhoneNumber,
   MINUTE_MS,
 } from '../../models';
+import {NetworkError} from '../../services/api/http-client';
 import type {CheckInInput} from '../../services/check-in/check-in-client';
 import {useAccount} from '../../services/contexts/account-context';
 import {useBuddies} from '../../services/hooks/buddies';
-import {useIsOnline} from '../../services/hooks/connectivity';
 import {useCurrentSpotId, useSpot} from '../../services/hooks/spots';
 import {useStoreField} from '../../services/hooks/store';
+import {useIsPastDoubleTap} from '../common/double-tap';
 import {EmergencyNotice} from '../common/EmergencyNotice';
 import {Field} from '../common/forms/Field';
 import {FormScreen} from '../common/forms/FormScreen';
@@ -39,12 +41,13 @@ export function CheckInForm({
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const {preferences} = useAccount();
-  const isOnline = useIsOnline();
   const spot = useSpot(useCurrentSpotId());
   const buddiesQuery = useBuddies();
   const buddies = buddiesQuery.data ?? [];
   const selectedBuddyId = useStoreField(preferences, 'selectedBuddyId');
   const buddy = buddies.find(({id}) => id === selectedBuddyId) ?? buddies[0];
+  // Start appears where the previous screen's Save was.
+  const isPastDoubleTap = useIsPastDoubleTap(useIsFocused());
   const form = useForm({
     resolver: zodResolver(checkInFormSchema),
     defaultValues: {durationMinutes: String(DEFAULT_DURATION_MINUTES)},
@@ -62,8 +65,15 @@ export function CheckInForm({
     <FormScreen
       form={form}
       confirmsDiscard={false}
+      isSubmitDisabled={!isPastDoubleTap}
       submitLabel={t('checkIn.start')}
-      failureText={isOnline ? undefined : t('checkIn.offline')}
+      describeFailure={error =>
+        t(
+          error instanceof NetworkError
+            ? 'checkIn.offline'
+            : 'storage.writeFailed',
+        )
+      }
       onSubmit={({durationMinutes}) =>
         onStart({buddy, spotId: spot.id, durationMinutes})
       }>

@@ -2,7 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getAlertTime, type CheckIn} from '../../models';
-import {useServices} from '../../services/contexts/services-context';
+import {useAccount} from '../../services/contexts/account-context';
 import {Button} from '../common/Button';
 import {EmptyState} from '../common/EmptyState';
 import {Screen} from '../common/Screen';
@@ -17,11 +17,11 @@ export function CheckedOutView({
 }) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const {clock} = useServices();
+  const {getServerTime} = useAccount().checkInClient;
   const openDipSheet = useDipSheet();
   const [isLate] = useState(
     () =>
-      state === 'alerted' || clock.getTime() >= getAlertTime(Date.parse(dueAt)),
+      state === 'alerted' || getServerTime() >= getAlertTime(Date.parse(dueAt)),
   );
   return (
     <Screen>

@@ -14,7 +14,7 @@ const EXTENSION_OPTIONS_MINUTES = [10, 20, 30];
 export function ExtensionOptions({checkIn}: {checkIn: CheckIn}) {
   const {t} = useTranslation();
   const {checkInClient} = useAccount();
-  const extension = useMutation({
+  const extensionMutation = useMutation({
     mutationFn: (minutes: number) =>
       checkInClient.extendCheckIn(checkIn.id, minutes),
   });
@@ -30,14 +30,17 @@ export function ExtensionOptions({checkIn}: {checkIn: CheckIn}) {
             variant="secondary"
             size="compact"
             label={`+${minutes} ${t('units.minutes')}`}
-            isPending={extension.isPending && extension.variables === minutes}
-            isDisabled={extension.isPending}
-            onPress={() => extension.mutate(minutes)}
+            isPending={
+              extensionMutation.isPending &&
+              extensionMutation.variables === minutes
+            }
+            isDisabled={extensionMutation.isPending}
+            onPress={() => extensionMutation.mutate(minutes)}
             style={layout.fill}
           />
         ))}
       </View>
-      <ErrorNotice error={extension.error} />
+      <ErrorNotice error={extensionMutation.error} />
     </Field>
   );
 }

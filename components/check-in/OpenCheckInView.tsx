@@ -5,9 +5,11 @@ import {View} from 'react-native';
 import {formatTimeOfDay, getAlertTime} from '../../models';
 import {useAccount} from '../../services/contexts/account-context';
 import {useServices} from '../../services/contexts/services-context';
-import type {OpenCheckIn} from '../../services/hooks/check-in';
+import {
+  useServerClockValue,
+  type OpenCheckIn,
+} from '../../services/hooks/check-in';
 import {useStoreField} from '../../services/hooks/store';
-import {useClockValue} from '../../services/hooks/time';
 import {layout} from '../../stylesheets';
 import {EmergencyNotice} from '../common/EmergencyNotice';
 import {Hero} from '../common/Hero';
@@ -44,7 +46,7 @@ export function OpenCheckInView({openCheckIn}: {openCheckIn: OpenCheckIn}) {
   const alertEpochMs = checkIn?.alertSentAt
     ? Date.parse(checkIn.alertSentAt)
     : getAlertTime(dueEpochMs);
-  const isPastAlertTime = useClockValue(
+  const isPastAlertTime = useServerClockValue(
     nowEpochMs => nowEpochMs >= alertEpochMs,
   );
   // Past the alert time, only the server knows whether the SMS has gone out.

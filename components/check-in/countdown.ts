@@ -1,9 +1,9 @@
 import {formatDurationText, SECOND_MS} from '../../models';
-import {useClockValue} from '../../services/hooks/time';
+import {useServerClockValue} from '../../services/hooks/check-in';
 
 /** Returns the time left as M:SS, and 0:00 from the deadline. */
 export function useCountdownText(dueEpochMs: number): string {
-  const remainingSec = useClockValue(nowEpochMs =>
+  const remainingSec = useServerClockValue(nowEpochMs =>
     Math.max(0, Math.floor((dueEpochMs - nowEpochMs) / SECOND_MS)),
   );
   const {minutes, seconds} = formatDurationText(remainingSec);

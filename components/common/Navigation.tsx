@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type PropsWithChildren} from 'react';
 import {darkColors, lightColors, useColors} from '../../stylesheets';
 import type {StackParams} from '../routes';
+import {hideActionToast} from './Toast';
 
 export const Stack = createNativeStackNavigator<StackParams>();
 
@@ -40,5 +41,9 @@ export function ThemedNavigationContainer({children}: PropsWithChildren) {
     }),
     [colors],
   );
-  return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
+  return (
+    <NavigationContainer theme={theme} onStateChange={hideActionToast}>
+      {children}
+    </NavigationContainer>
+  );
 }

@@ -19,7 +19,17 @@ interface ToastContent {
   action?: {label: string; onPress(): void};
 }
 
+let hasAction = false;
+
+/** A toast with an action would cover the main button of the next screen. */
+export function hideActionToast(): void {
+  if (hasAction) {
+    Toast.hide();
+  }
+}
+
 export function showToast(content: ToastContent): void {
+  hasAction = content.action !== undefined;
   Toast.show({
     type: 'notice',
     props: content,

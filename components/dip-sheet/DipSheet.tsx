@@ -1,8 +1,7 @@
-import type BottomSheet from '@gorhom/bottom-sheet';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 import {useAccount} from '../../services/contexts/account-context';
 import {useServices} from '../../services/contexts/services-context';
 import {layout} from '../../stylesheets';
@@ -40,22 +39,15 @@ export function DipSheet({request, newDipId, onClosed}: DipSheetProps) {
     log.restoreDip,
   );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const sheetRef = useRef<BottomSheet>(null);
-  /** The buttons stay pressable during the closing animation. */
-  const isClosingRef = useRef(false);
+  const [isClosing, setIsClosing] = useState(false);
+  const closeSheet = () => setIsClosing(true);
   const isRejected = log.dips.getRow(id)?.syncStatus === 'rejected';
-
-  function closeSheet() {
-    isClosingRef.current = true;
-    Keyboard.dismiss();
-    sheetRef.current?.forceClose();
-  }
 
   const {submitForm, error} = useSubmission(
     form,
     async ({waterTempC = prefillTempC, ...values}) => {
       // Saving an unchanged dip would create a version that overrides another device's edit.
-      if (isClosingRef.current || (savedDip && !isDirty && !isRejected)) {
+      if (savedDip && !isDirty && !isRejected) {
         return closeSheet();
       }
       await log.saveDip({...values, id, waterTempC});
@@ -73,7 +65,7 @@ export function DipSheet({request, newDipId, onClosed}: DipSheetProps) {
   );
 
   async function deleteDip() {
-    if (!isClosingRef.current && (await deleteWithUndo(id))) {
+    if (await deleteWithUndo(id)) {
       closeSheet();
     }
   }
@@ -81,13 +73,11 @@ export function DipSheet({request, newDipId, onClosed}: DipSheetProps) {
   return (
     <>
       <Sheet
-        ref={sheetRef}
+        isClosing={isClosing}
         title={t(savedDip ? 'dip.edit' : 'dip.log')}
         allowsSwipeToClose={!isDirty}
         onRequestClose={() =>
-          isDirty && !isClosingRef.current
-            ? requestDiscard(closeSheet)
-            : closeSheet()
+          isDirty && !isClosing ? requestDiscard(closeSheet) : closeSheet()
         }
         onClosed={onClosed}>
         {isRejected && <Notice tone="warning" text={t('dip.rejectedText')} />}

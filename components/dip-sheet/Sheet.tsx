@@ -4,10 +4,11 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {useEffect, type PropsWithChildren, type Ref} from 'react';
+import {useEffect, useRef, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   BackHandler,
+  Keyboard,
   Platform,
   Pressable,
   StyleSheet,
@@ -21,13 +22,14 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, layout, radii, spacing} from '../../stylesheets';
 import {IconButton} from '../common/Button';
+import {DOUBLE_TAP_INTERVAL_MS, useIsPastDoubleTap} from '../common/double-tap';
 import {TextInputContext} from '../common/forms/Input';
 import {Heading} from '../common/Text';
 
 const ANIMATION_CONFIG = {duration: 240};
 
 interface SheetProps extends PropsWithChildren {
-  ref: Ref<BottomSheet>;
+  isClosing: boolean;
   title: string;
   allowsSwipeToClose: boolean;
   /** Called for the close button, the backdrop and Android's back button. */
@@ -45,7 +47,7 @@ function SheetHandle() {
 }
 
 export function Sheet({
-  ref,
+  isClosing,
   title,
   allowsSwipeToClose,
   onRequestClose,
@@ -60,6 +62,18 @@ export function Sheet({
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: animatedIndex.get() + 1,
   }));
+  const sheetRef = useRef<BottomSheet>(null);
+  const isInteractive = useIsPastDoubleTap() && !isClosing;
+
+  useEffect(() => {
+    if (!isClosing) {
+      return;
+    }
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose();
+    const timer = setTimeout(onClosed, DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [isClosing, onClosed]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') {
@@ -90,7 +104,7 @@ export function Sheet({
         />
       </Animated.View>
       <BottomSheet
-        ref={ref}
+        ref={sheetRef}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -102,7 +116,7 @@ export function Sheet({
         keyboardBlurBehavior="restore"
         maxDynamicContentSize={height - insets.top}
         topInset={insets.top}
-        onClose={onClosed}>
+        onClose={isClosing ? undefined : onClosed}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             style={[
@@ -126,6 +140,13 @@ export function Sheet({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {/* Absorbs the second tap of the double tap that opened or closed the sheet. */}
+      {!isInteractive && (
+        <View
+          onStartShouldSetResponder={() => true}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

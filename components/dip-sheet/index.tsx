@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {v4 as generateUuid} from 'uuid';
 import {createRequiredContext} from '../../services/contexts/required-context';
 import {layout} from '../../stylesheets';
+import {hideActionToast} from '../common/Toast';
 import type {DipSheetRequest} from './dip-form';
 import {DipSheet} from './DipSheet';
 
@@ -17,10 +18,11 @@ export function DipSheetProvider({children}: PropsWithChildren) {
     newDipId: string;
     request: DipSheetRequest;
   } | null>(null);
-  const openDipSheet = useCallback(
-    (request: DipSheetRequest) => setSheet({newDipId: generateUuid(), request}),
-    [],
-  );
+  const openDipSheet = useCallback((request: DipSheetRequest) => {
+    hideActionToast();
+    setSheet({newDipId: generateUuid(), request});
+  }, []);
+  const removeSheet = useCallback(() => setSheet(null), []);
   return (
     <DipSheetContext value={openDipSheet}>
       <View
@@ -31,11 +33,7 @@ export function DipSheetProvider({children}: PropsWithChildren) {
         {children}
       </View>
       {sheet && (
-        <DipSheet
-          key={sheet.newDipId}
-          {...sheet}
-          onClosed={() => setSheet(null)}
-        />
+        <DipSheet key={sheet.newDipId} {...sheet} onClosed={removeSheet} />
       )}
     </DipSheetContext>
   );

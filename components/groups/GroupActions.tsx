@@ -19,19 +19,20 @@ export function GroupActions({group: {id, name, ownerId}}: {group: Group}) {
   const deleteMutation = useDeleteGroup();
   const {dialog, requestConfirmation} = useConfirmation();
 
+  const closeScreen = () => navigation.isFocused() && navigation.goBack();
   const confirmLeaving = () =>
     requestConfirmation({
       title: t('groups.leaveTitle', {name}),
       text: t(isOwner ? 'groups.leaveOwnerText' : 'groups.leaveText'),
       confirmLabel: t('groups.leave'),
-      onConfirm: () => leaveMutation.mutateAsync(id).then(navigation.goBack),
+      onConfirm: () => leaveMutation.mutateAsync(id).then(closeScreen),
     });
   const confirmDeletion = () =>
     requestConfirmation({
       title: t('groups.deleteTitle', {name}),
       text: t('groups.deleteText'),
       confirmLabel: t('groups.delete'),
-      onConfirm: () => deleteMutation.mutateAsync(id).then(navigation.goBack),
+      onConfirm: () => deleteMutation.mutateAsync(id).then(closeScreen),
     });
 
   return (

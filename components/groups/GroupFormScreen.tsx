@@ -19,17 +19,13 @@ export function GroupFormScreen({
     defaultValues: {name: params?.name ?? ''},
   });
 
-  async function saveGroup({name}: {name: string}) {
-    const group = await saveMutation.mutateAsync(name);
-    // After creation no Group screen is on the stack, and popTo replaces this screen with one.
-    navigation.popTo('Group', {groupId: group.id});
-  }
-
   return (
     <FormScreen
       form={form}
       submitLabel={t(params ? 'common.save' : 'groups.create')}
-      onSubmit={saveGroup}>
+      onSubmit={({name}) => saveMutation.mutateAsync(name)}
+      // After creation no Group screen is on the stack, and popTo replaces this screen with one.
+      onSuccess={group => navigation.popTo('Group', {groupId: group.id})}>
       <TextField
         name="name"
         label={t('groups.name')}

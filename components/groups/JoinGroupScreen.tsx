@@ -16,13 +16,12 @@ export function JoinGroupScreen({navigation}: ScreenProps<'JoinGroup'>) {
     defaultValues: {code: ''},
   });
 
-  async function joinGroup({code}: {code: string}) {
-    const group = await joinMutation.mutateAsync(code);
-    navigation.replace('Group', {groupId: group.id});
-  }
-
   return (
-    <FormScreen form={form} submitLabel={t('groups.join')} onSubmit={joinGroup}>
+    <FormScreen
+      form={form}
+      submitLabel={t('groups.join')}
+      onSubmit={({code}) => joinMutation.mutateAsync(code)}
+      onSuccess={group => navigation.replace('Group', {groupId: group.id})}>
       <TextField
         name="code"
         label={t('groups.code')}

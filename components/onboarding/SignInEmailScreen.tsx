@@ -23,10 +23,8 @@ export function SignInEmailScreen({navigation}: ScreenProps<'SignInEmail'>) {
       form={form}
       confirmsDiscard={false}
       submitLabel={t('signIn.sendCode')}
-      onSubmit={async ({email}) => {
-        await session.requestSignInCode(email);
-        navigation.navigate('SignInCode', {email});
-      }}>
+      onSubmit={({email}) => session.requestSignInCode(email).then(() => email)}
+      onSuccess={email => navigation.navigate('SignInCode', {email})}>
       {status === 'expired' ? (
         <Notice tone="warning" text={t('signIn.expired')} />
       ) : (

@@ -60,7 +60,8 @@ export function PlanFormScreen({navigation}: ScreenProps<'PlanForm'>) {
     <FormScreen
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={plan => saveMutation.mutateAsync(plan).then(navigation.goBack)}>
+      onSubmit={plan => saveMutation.mutateAsync(plan)}
+      onSuccess={navigation.goBack}>
       <Field label={t('plan.season')} hint={formatSeasonDates(season)}>
         <SegmentedControl
           label={t('plan.season')}

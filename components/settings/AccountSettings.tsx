@@ -19,7 +19,7 @@ export function AccountSettings() {
   const session = useSession();
   const account = useAccount();
   const {email} = useUser();
-  const hasCheckIn = useOpenCheckIn() !== null;
+  const openCheckIn = useOpenCheckIn();
   const unsyncedCount = useStoreField(account.log.dips, 'rows').filter(
     dip =>
       dip.syncStatus === 'pending' ||
@@ -70,14 +70,19 @@ export function AccountSettings() {
         icon={LogOut}
         title={t('settings.signOut')}
         trailing={null}
-        onPress={hasCheckIn ? confirmCheckOut : confirmSignOut}
+        onPress={openCheckIn ? confirmCheckOut : confirmSignOut}
       />
       <ListRow
         isDestructive
         icon={Trash}
         title={t('settings.delete')}
         trailing={null}
-        onPress={confirmDeletion}
+        // Only a check-out sends an alerted buddy the follow-up.
+        onPress={
+          openCheckIn?.checkIn?.state === 'alerted'
+            ? confirmCheckOut
+            : confirmDeletion
+        }
       />
       {dialog}
     </>

@@ -1,11 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {
-  displayNameFormSchema,
-  MAX_PERSON_NAME_LENGTH,
-  type UserPatch,
-} from '../../models';
+import {displayNameFormSchema, MAX_PERSON_NAME_LENGTH} from '../../models';
 import {useAccount} from '../../services/contexts/account-context';
 import {FormScreen} from '../common/forms/FormScreen';
 import {TextField} from '../common/forms/TextField';
@@ -24,19 +20,13 @@ export function DisplayNameScreen({
     defaultValues: {displayName: profile.getState().displayName ?? ''},
   });
 
-  async function saveDisplayName(patch: UserPatch) {
-    await profile.updateUser(patch);
-    if (!isOnboarding) {
-      navigation.goBack();
-    }
-  }
-
   return (
     <FormScreen
       form={form}
       confirmsDiscard={!isOnboarding}
       submitLabel={t(isOnboarding ? 'common.continue' : 'common.save')}
-      onSubmit={saveDisplayName}>
+      onSubmit={profile.updateUser}
+      onSuccess={isOnboarding ? undefined : navigation.goBack}>
       <Text>{t('displayName.text')}</Text>
       <TextField
         name="displayName"

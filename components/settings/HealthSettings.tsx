@@ -19,7 +19,7 @@ export function HealthSettings() {
   const mode = useStoreField(healthSync.settings, 'mode');
   const {permission, writtenCount, pendingCount, failedCount, earlierCount} =
     useStore(healthSync.status);
-  const toggle = useMutation({
+  const toggleMutation = useMutation({
     // Serializes toggles, so that two permission prompts never overlap.
     scope: {id: 'health-sync'},
     mutationFn: (isOn: boolean) =>
@@ -36,7 +36,7 @@ export function HealthSettings() {
   function describeStatus(): string {
     if (!isOn) {
       return t(
-        user.healthSync && mode === 'off' && toggle.isIdle
+        user.healthSync && mode === 'off' && toggleMutation.isIdle
           ? 'health.offOnThisPhone'
           : 'health.off',
       );
@@ -62,9 +62,9 @@ export function HealthSettings() {
         title={t('health.title')}
         subtitle={describeStatus()}
         isOn={isOn}
-        onChange={toggle.mutate}
+        onChange={toggleMutation.mutate}
       />
-      <ErrorNotice error={toggle.error} />
+      <ErrorNotice error={toggleMutation.error} />
       {mode === 'denied' && permission !== 'granted' && (
         <Notice
           tone="warning"
@@ -81,7 +81,7 @@ export function HealthSettings() {
           text={t('health.undetermined')}
           action={{
             label: t('health.allow'),
-            onPress: () => toggle.mutate(true),
+            onPress: () => toggleMutation.mutate(true),
           }}
         />
       )}

@@ -48,8 +48,9 @@ export function SpotMap({
     camera?: MapCamera;
     selectedSpot?: Spot;
   }>({spots});
-  const current = interaction.spots === spots ? interaction : {spots};
-  const {selectedSpot} = current;
+  const currentInteraction =
+    interaction.spots === spots ? interaction : {spots};
+  const {selectedSpot} = currentInteraction;
   const fittedCamera = useMemo(
     () =>
       fitCamera(
@@ -60,12 +61,12 @@ export function SpotMap({
       ),
     [spots, position, isCenteredOnUser, size],
   );
-  const camera = current.camera ?? fittedCamera;
+  const camera = currentInteraction.camera ?? fittedCamera;
   const listClusters = useMemo(() => createClusterLookup(spots), [spots]);
 
   function moveCamera({lat, lon, zoom}: MapCamera) {
     setInteraction({
-      ...current,
+      ...currentInteraction,
       camera: {lat, lon, zoom: clampNumber(zoom, MAP_ZOOM_RANGE)},
     });
   }
@@ -80,7 +81,8 @@ export function SpotMap({
         key: `${spot.id}-${isSelected}`,
         label: spot.name,
         view: <MarkerView isSelected={isSelected} />,
-        onPress: () => setInteraction({...current, selectedSpot: spot}),
+        onPress: () =>
+          setInteraction({...currentInteraction, selectedSpot: spot}),
       };
     }
     return {

@@ -40,7 +40,7 @@ export function SpotPicker({
   const [country, setCountry] = useState<Country | null>(null);
   const [isNearMe, setIsNearMe] = useState(false);
   const [isMapShown, setIsMapShown] = useState(false);
-  const selection = useMutation({
+  const selectionMutation = useMutation({
     mutationFn: (spotId: string) => onSelect(spotId),
     onSuccess: (_, spotId) => recordRecentSpot(spotId),
   });
@@ -104,11 +104,13 @@ export function SpotPicker({
         ))}
       </ChipRow>
       <View style={[layout.gutter, layout.stack, styles.status]}>
-        {(selection.isPending || (isNearMe && isLocating)) && <Spinner />}
+        {(selectionMutation.isPending || (isNearMe && isLocating)) && (
+          <Spinner />
+        )}
         {isNearMe && failure && (
           <LocationFailureNotice failure={failure} onRetry={requestPosition} />
         )}
-        <ErrorNotice error={selection.error} />
+        <ErrorNotice error={selectionMutation.error} />
       </View>
       {MapView && isMapShown ? (
         <SpotMap
@@ -116,14 +118,14 @@ export function SpotPicker({
           spots={spots}
           position={position}
           isCenteredOnUser={isNearMe || (!query && !country)}
-          onSelect={selection.mutate}
+          onSelect={selectionMutation.mutate}
         />
       ) : (
         <SpotList
           spots={spots}
           recentSpotIds={query || isNearMe ? undefined : recentSpotIds}
           position={position}
-          onSelect={selection.mutate}
+          onSelect={selectionMutation.mutate}
         />
       )}
     </KeyboardAvoidingArea>

@@ -13,7 +13,7 @@ export function HomeSpotScreen({
     await profile.updateUser({homeSpotId});
     void preferences.saveState({selectedSpotId: null});
     // The first home spot ends onboarding, which replaces the navigator.
-    if (route.name === 'HomeSpot') {
+    if (route.name === 'HomeSpot' && navigation.isFocused()) {
       navigation.popTo('Tabs', {screen: 'Spot'});
     }
   }
@@ -30,7 +30,9 @@ export function FollowSpotScreen({navigation}: ScreenProps<'FollowSpot'>) {
       await followMutation.mutateAsync(spotId);
     }
     void preferences.saveState({selectedSpotId: spotId});
-    navigation.popTo('Tabs', {screen: 'Spot'});
+    if (navigation.isFocused()) {
+      navigation.popTo('Tabs', {screen: 'Spot'});
+    }
   }
 
   return <SpotPicker onSelect={followSpot} />;

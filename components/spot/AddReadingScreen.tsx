@@ -35,28 +35,32 @@ export function AddReadingScreen({
     resolver: zodResolver(createReadingFormSchema(useTemperatureUnit(), clock)),
     defaultValues: {tempC: '', takenAt: clock.getTime()},
   });
-  const hours = READING_LIFETIME_MS / HOUR_MS;
+  const lifetimeHours = READING_LIFETIME_MS / HOUR_MS;
 
   return (
     <FormScreen
       form={form}
       submitLabel={t('common.save')}
-      failureText={t('storage.writeFailed')}
+      describeFailure={() => t('storage.writeFailed')}
+      onSuccess={navigation.goBack}
       onSubmit={async values => {
         await log.saveReading({...values, id, spotId});
-        const shown = selectWaterTemperature(
+        const displayedTemperature = selectWaterTemperature(
           {...sources, readings: log.readings.getState().rows},
           clock.getTime(),
         );
-        const isShown = shown?.source === 'reading' && shown.reading.id === id;
+        const isDisplayed =
+          displayedTemperature?.source === 'reading' &&
+          displayedTemperature.reading.id === id;
         showToast({
-          text: isShown
+          text: isDisplayed
             ? t('reading.saved')
-            : t('reading.savedNotShown', {hours}),
+            : t('reading.savedNotShown', {hours: lifetimeHours}),
         });
-        navigation.goBack();
       }}>
-      <Text>{t('reading.text', {spot: sources.spot.name, hours})}</Text>
+      <Text>
+        {t('reading.text', {spot: sources.spot.name, hours: lifetimeHours})}
+      </Text>
       <TemperatureField
         name="tempC"
         stepOriginC={selectWaterTemperature(sources, clock.getTime())?.tempC}

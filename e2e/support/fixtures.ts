@@ -47,6 +47,18 @@ export const test = baseTest.extend({
           backend.advanceClock(durationMs);
           await phone.setDeviceState({clockOffsetMs: backend.clock.offsetMs});
         },
+        /** Taps `name`, and taps the same point again as soon as `appearingText` is on the page. */
+        async doubleTapControl(name, appearingText) {
+          await phone.findControl(name).click({trial: true});
+          await phone.findControl(name).evaluate(async (element, text) => {
+            const {x, y, width, height} = element.getBoundingClientRect();
+            element.click();
+            while (!document.body.innerText.includes(text)) {
+              await new Promise(resolve => setTimeout(resolve));
+            }
+            document.elementFromPoint(x + width / 2, y + height / 2).click();
+          }, appearingText);
+        },
         async pickSpot(query, name) {
           await page.getByRole('searchbox').fill(query);
           await page

@@ -26,7 +26,7 @@ import {
   insertCheckIn,
 } from './queries';
 
-/** Every gate applies here. Nothing is checked again when the alert is due. */
+/** Every precondition applies here. Nothing is checked again when the alert is due. */
 async function assertStartAllowed(
   {smsSender, clock}: ServerContext,
   transaction: Queryable,

@@ -27,9 +27,9 @@ export function registerEntitlementRoutes(
           'The account has already had its trial',
         );
       }
-      const current = await findEntitlement(transaction, user.id);
-      return current && current.expiresAt > expiresAt
-        ? current
+      const currentEntitlement = await findEntitlement(transaction, user.id);
+      return currentEntitlement && currentEntitlement.expiresAt > expiresAt
+        ? currentEntitlement
         : upsertEntitlement(transaction, {
             userId: user.id,
             productId: TRIAL_PRODUCT_ID,

@@ -1,9 +1,11 @@
 /** Membership and ownership rules. Each `transaction` holds the user's lock. */
+import {randomUUID} from 'node:crypto';
 import {
   ApiError,
   MAX_GROUP_MEMBERS,
   MAX_GROUPS_PER_USER,
   type Group,
+  type GroupCreation,
 } from '../../models';
 import type {Queryable} from '../database/pool';
 import {generateGroupCode} from './group-code';
@@ -78,18 +80,33 @@ async function addMember(
 export async function createGroup(
   transaction: Queryable,
   ownerId: string,
-  name: string,
+  {id = randomUUID(), name}: GroupCreation,
   now: Date,
 ): Promise<Group> {
-  let groupId: string | undefined;
-  while (!groupId) {
-    groupId = await insertGroup(
+  while (
+    !(await insertGroup(
       transaction,
-      {name, code: generateGroupCode(), ownerId},
+      {id, name, code: generateGroupCode(), ownerId},
       now,
-    );
+    ))
+  ) {
+    // Either the code is taken, or this request is a retry.
+    if (await lockGroup(transaction, id)) {
+      return renameGroup(transaction, ownerId, id, name);
+    }
   }
-  return addMember(transaction, ownerId, groupId, now);
+  return addMember(transaction, ownerId, id, now);
+}
+
+export async function renameGroup(
+  transaction: Queryable,
+  userId: string,
+  groupId: string,
+  name: string,
+): Promise<Group> {
+  const group = {...(await lockOwnedGroup(transaction, userId, groupId)), name};
+  await updateGroup(transaction, group);
+  return group;
 }
 
 export async function joinGroup(

@@ -65,18 +65,18 @@ export async function lockGroup(
   );
 }
 
-/** Returns the new id, or undefined when `code` is taken. */
-export function insertGroup(
+/** Returns false when `id` or `code` is taken. */
+export async function insertGroup(
   database: Queryable,
-  {name, code, ownerId}: Pick<Group, 'name' | 'code' | 'ownerId'>,
+  {id, name, code, ownerId}: Pick<Group, 'id' | 'name' | 'code' | 'ownerId'>,
   now: Date,
-): Promise<string | undefined> {
-  return queryGroupId(
-    database,
-    `INSERT INTO groups (name, code, owner_id, created_at) VALUES ($1, $2, $3, $4)
-     ON CONFLICT (code) DO NOTHING RETURNING id`,
-    [name, code, ownerId, now],
+): Promise<boolean> {
+  const {rowCount} = await database.query(
+    `INSERT INTO groups (id, name, code, owner_id, created_at) VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT DO NOTHING`,
+    [id, name, code, ownerId, now],
   );
+  return rowCount === 1;
 }
 
 export async function updateGroup(

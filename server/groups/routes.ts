@@ -1,5 +1,6 @@
 import {
   getDayIndex,
+  groupCreationSchema,
   groupInputSchema,
   groupJoinSchema,
   HOUR_MS,
@@ -16,8 +17,9 @@ import {
   joinGroup,
   leaveGroup,
   lockOwnedGroup,
+  renameGroup,
 } from './membership';
-import {deleteGroup, listGroups, listMembers, updateGroup} from './queries';
+import {deleteGroup, listGroups, listMembers} from './queries';
 
 const JOIN_FAILURES_PER_USER = {
   name: 'join-failures-per-user',
@@ -38,10 +40,13 @@ export function registerGroupRoutes(
 
   router.get('/groups', ({user}) => listGroups(pool, user.id));
 
-  router.post('/groups', {schema: {body: groupInputSchema}}, ({user, body}) =>
-    runWithUserLock(pool, user.id, transaction =>
-      createGroup(transaction, user.id, body.name, new Date(clock.getTime())),
-    ),
+  router.post(
+    '/groups',
+    {schema: {body: groupCreationSchema}},
+    ({user, body}) =>
+      runWithUserLock(pool, user.id, transaction =>
+        createGroup(transaction, user.id, body, new Date(clock.getTime())),
+      ),
   );
 
   router.post(
@@ -81,14 +86,9 @@ export function registerGroupRoutes(
     '/groups/:id',
     {schema: {...schema, body: groupInputSchema}},
     ({user, params, body}) =>
-      runWithUserLock(pool, user.id, async transaction => {
-        const group = {
-          ...(await lockOwnedGroup(transaction, user.id, params.id)),
-          name: body.name,
-        };
-        await updateGroup(transaction, group);
-        return group;
-      }),
+      runWithUserLock(pool, user.id, transaction =>
+        renameGroup(transaction, user.id, params.id, body.name),
+      ),
   );
 
   router.delete('/groups/:id', {schema}, async ({user, params}, reply) => {

@@ -54,8 +54,9 @@ async function pushRecords<Fields extends Omit<SyncedRecord, 'userId'>>(
   const storedById = new Map(storedRecords.map(record => [record.id, record]));
   const changedById: typeof storedById = new Map();
   for (const record of records) {
-    const current = changedById.get(record.id) ?? storedById.get(record.id);
-    if (!current || supersedesRecord(record, current)) {
+    const currentRecord =
+      changedById.get(record.id) ?? storedById.get(record.id);
+    if (!currentRecord || supersedesRecord(record, currentRecord)) {
       changedById.set(record.id, record);
     }
   }

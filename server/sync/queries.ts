@@ -139,7 +139,7 @@ export function listDipTimings(
   database: Queryable,
   userId: string,
 ): Promise<DipTiming[]> {
-  // to_json formats the timestamp in PostgreSQL, which spares the driver a Date per row.
+  // to_json formats the timestamp in PostgreSQL, which avoids a Date object per row.
   return queryRows(
     database,
     `SELECT to_json(started_at AT TIME ZONE 'UTC') #>> '{}' || 'Z' AS "startedAt", deleted

@@ -50,8 +50,8 @@ export function createApi(sendRequest: SendRequest) {
     deleteSeasonPlan: () => sendRequest('DELETE', '/season-plan'),
 
     listGroups: () => sendRequest<Group[]>('GET', '/groups'),
-    createGroup: (name: string) =>
-      sendRequest<Group>('POST', '/groups', {name}),
+    createGroup: (name: string, id?: string) =>
+      sendRequest<Group>('POST', '/groups', {id, name}),
     joinGroup: (code: string) =>
       sendRequest<Group>('POST', '/groups/join', {code}),
     renameGroup: (id: string, name: string) =>

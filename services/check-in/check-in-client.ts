@@ -1,9 +1,7 @@
 import {v4 as generateUuid} from 'uuid';
-import {z} from 'zod';
 import {
   ApiError,
-  checkInRequestSchema,
-  checkInSchema,
+  formatTimestamp,
   hasErrorCode,
   isCheckInOpen,
   MINUTE_MS,
@@ -14,30 +12,13 @@ import type {Translator} from '../../translation';
 import type {Api} from '../api/endpoints';
 import {NetworkError} from '../api/http-client';
 import type {Services} from '../interfaces';
-import {openDocument} from '../storage/document';
-import {getAccountKey} from '../storage/keys';
 import {createStore} from '../store';
 import {openReminders} from './reminders';
+import {IDLE_STATE, openCheckInDocument, type CheckInState} from './state';
 
 const RETRY_INTERVAL_MS = 5000;
-/** A Start that succeeded later than this would arm an alert that the user no longer expects. */
+/** A Start that succeeded later than this would schedule an alert that the user no longer expects. */
 const START_RETRY_PERIOD_MS = 2 * MINUTE_MS;
-
-const stateSchema = z.object({
-  /** A Start that the server has not confirmed. */
-  pendingStart: checkInSchema
-    .pick({buddyName: true, buddyPhoneE164: true})
-    .extend({
-      request: checkInRequestSchema,
-      requestedEpochMs: z.number(),
-      retryUntilEpochMs: z.number(),
-    })
-    .nullable(),
-  /** The active or alerted check-in, as last confirmed. */
-  checkIn: checkInSchema.nullable(),
-  isCheckOutQueued: z.boolean(),
-});
-type CheckInState = z.infer<typeof stateSchema>;
 
 export interface CheckInInput {
   buddy: Buddy;
@@ -45,11 +26,14 @@ export interface CheckInInput {
   durationMinutes: number;
 }
 
-const IDLE_STATE: CheckInState = {
-  pendingStart: null,
-  checkIn: null,
-  isCheckOutQueued: false,
-};
+interface CheckInDependencies extends Pick<
+  Services,
+  'storage' | 'notifier' | 'clock' | 'connectivity'
+> {
+  api: Api;
+  t: Translator;
+  getClockOffset(): number;
+}
 
 /** Other errors leave it unknown whether an earlier attempt started the check-in. */
 function isStartRefusal(error: unknown): error is ApiError {
@@ -60,26 +44,19 @@ function isStartRefusal(error: unknown): error is ApiError {
 }
 
 export async function openCheckInClient(
-  services: Pick<Services, 'storage' | 'notifier' | 'clock' | 'connectivity'>,
+  dependencies: CheckInDependencies,
   userId: string,
-  api: Api,
-  t: Translator,
 ) {
-  const {storage, notifier, clock, connectivity} = services;
-  const document = await openDocument(
-    storage,
-    getAccountKey(userId, 'check-in'),
-    {upgrades: [], parseData: stateSchema.parse},
-    IDLE_STATE,
-  );
+  const {storage, notifier, clock, connectivity, api, t, getClockOffset} =
+    dependencies;
+  const document = await openCheckInDocument(storage, userId);
   const {getState, subscribe} = document;
   const startRefusal = createStore<{error: ApiError | null}>({error: null});
   let isClosed = false;
-  const reminders = await openReminders(services, userId, t, () => {
-    // A queued check-out keeps its reminder, because the alert is still armed.
-    const {checkIn} = getState();
-    return checkIn?.state === 'active' && !isClosed ? checkIn : null;
-  });
+  const reminders = await openReminders(dependencies, userId, t, () =>
+    isClosed ? {...getState(), ...IDLE_STATE} : getState(),
+  );
+  const getServerTime = () => clock.getTime() + getState().clockOffsetMs;
 
   function saveState(patch: Partial<CheckInState>): Promise<boolean> {
     const write = document.saveState(patch);
@@ -117,6 +94,7 @@ export async function openCheckInClient(
         await saveState({
           ...IDLE_STATE,
           checkIn: checkIn && isCheckInOpen(checkIn) ? checkIn : null,
+          clockOffsetMs: getClockOffset(),
         });
       }
     } catch (error) {
@@ -134,8 +112,10 @@ export async function openCheckInClient(
     const {pendingStart, checkIn, isCheckOutQueued} = getState();
     const isOverdue =
       checkIn?.state === 'active' &&
-      Date.parse(checkIn.dueAt) <= clock.getTime();
+      Date.parse(checkIn.dueAt) <= getServerTime();
     if (pendingStart || isCheckOutQueued || isOverdue) {
+      // The write repeats in case the one that queued the check-out failed.
+      void document.writeState();
       void syncCheckIn();
     }
   }, RETRY_INTERVAL_MS);
@@ -143,6 +123,7 @@ export async function openCheckInClient(
   return {
     getState,
     subscribe,
+    getServerTime,
     syncCheckIn,
     startRefusal,
     reminderStatus: reminders.status,
@@ -162,7 +143,7 @@ export async function openCheckInClient(
       if (getState().pendingStart || getState().checkIn) {
         return;
       }
-      const requestedEpochMs = clock.getTime();
+      const startEpochMs = getServerTime();
       const pendingStart = {
         request: {
           id: generateUuid(),
@@ -172,10 +153,16 @@ export async function openCheckInClient(
         },
         buddyName: buddy.name,
         buddyPhoneE164: buddy.phoneE164,
-        requestedEpochMs,
-        retryUntilEpochMs: requestedEpochMs + START_RETRY_PERIOD_MS,
+        startedAt: formatTimestamp(startEpochMs),
+        dueAt: formatTimestamp(startEpochMs + durationMinutes * MINUTE_MS),
+        retryUntilEpochMs: clock.getTime() + START_RETRY_PERIOD_MS,
       };
-      await saveState({pendingStart});
+      if (!(await saveState({pendingStart}))) {
+        await saveState(IDLE_STATE);
+        throw new Error(
+          `The id of check-in ${pendingStart.request.id} could not be stored`,
+        );
+      }
       await syncCheckIn();
     },
 

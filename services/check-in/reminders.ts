@@ -1,15 +1,12 @@
 import {z} from 'zod';
-import {
-  computeReminderTimes,
-  formatTimeOfDay,
-  type CheckIn,
-} from '../../models';
+import {computeReminderTimes, formatTimeOfDay, MINUTE_MS} from '../../models';
 import type {Translator} from '../../translation';
 import type {NotificationPermission, Services} from '../interfaces';
 import {createRetryingTask} from '../retrying-task';
 import {openDocument} from '../storage/document';
 import {getAccountKey} from '../storage/keys';
 import {createStore} from '../store';
+import type {CheckInState} from './state';
 
 /** A reminder that is due at the start has already passed by the time the server confirms. */
 const MAX_REMINDER_LATENESS_MS = 30_000;
@@ -20,12 +17,12 @@ const scheduleSchema = z.object({
   notificationIds: z.array(z.string()),
 });
 
-/** Each run makes the scheduled notifications match the result of `getActiveCheckIn`. */
+/** Each run makes the scheduled notifications match the result of `getCheckInState`. */
 export async function openReminders(
   {storage, notifier, clock}: Pick<Services, 'storage' | 'notifier' | 'clock'>,
   userId: string,
   t: Translator,
-  getActiveCheckIn: () => CheckIn | null,
+  getCheckInState: () => CheckInState,
 ) {
   const schedule = await openDocument(
     storage,
@@ -40,32 +37,46 @@ export async function openReminders(
   async function updateSchedule(): Promise<void> {
     const permission = await notifier.getPermission();
     status.setState({permission});
-    const checkIn = getActiveCheckIn();
-    const scheduleKey = checkIn && `${checkIn.dueAt} ${permission}`;
-    const stored = schedule.getState();
+    const {checkIn, pendingStart, clockOffsetMs} = getCheckInState();
+    // An unconfirmed Start and a queued check-out have reminders too, because the alert may be scheduled.
+    const deadline = checkIn?.state === 'active' ? checkIn : pendingStart;
+    const scheduleKey =
+      deadline &&
+      [
+        checkIn?.id,
+        deadline.dueAt,
+        permission,
+        Math.round(clockOffsetMs / MINUTE_MS),
+      ].join();
+    const storedSchedule = schedule.getState();
     if (
       scheduleKey
-        ? scheduleKey === stored.scheduleKey
-        : stored.notificationIds.length === 0
+        ? scheduleKey === storedSchedule.scheduleKey
+        : storedSchedule.notificationIds.length === 0
     ) {
       return;
     }
-    await Promise.all(stored.notificationIds.map(id => notifier.cancel(id)));
+    await Promise.all(
+      storedSchedule.notificationIds.map(id => notifier.cancel(id)),
+    );
     await schedule.saveState({scheduleKey: null, notificationIds: []});
-    if (!checkIn || permission === 'denied') {
+    if (!deadline || permission === 'denied') {
       return;
     }
     const text = t('checkIn.reminder', {
-      time: formatTimeOfDay(Date.parse(checkIn.dueAt)),
-      name: checkIn.buddyName,
+      time: formatTimeOfDay(Date.parse(deadline.dueAt)),
+      name: deadline.buddyName,
     });
-    for (const epochMs of computeReminderTimes(checkIn)) {
-      if (clock.getTime() - epochMs <= MAX_REMINDER_LATENESS_MS) {
-        const id = await notifier.scheduleLocal(new Date(epochMs), text);
-        await schedule.saveState({
-          notificationIds: [...schedule.getState().notificationIds, id],
-        });
-      }
+    const earliestEpochMs =
+      clock.getTime() - (checkIn ? MAX_REMINDER_LATENESS_MS : 0);
+    const deviceTimes = computeReminderTimes(deadline).map(
+      epochMs => epochMs - clockOffsetMs,
+    );
+    for (const epochMs of deviceTimes.filter(time => time > earliestEpochMs)) {
+      const id = await notifier.scheduleLocal(new Date(epochMs), text);
+      await schedule.saveState({
+        notificationIds: [...schedule.getState().notificationIds, id],
+      });
     }
     await schedule.saveState({scheduleKey});
   }

@@ -16,7 +16,7 @@ const MIN_TIMESTAMP = '';
 const settingsSchema = z.object({
   /** `denied` is off because the permission was refused or revoked. */
   mode: z.enum(['off', 'on', 'denied']),
-  /** Dips with an `updatedAt` from this time are exported. It survives `denied`, but not `off`. */
+  /** Dips with an `updatedAt` from this time are exported. It is retained in mode `denied`, and cleared in `off`. */
   exportsSince: z.string().nullable(),
 });
 

@@ -1,4 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
+import {useState} from 'react';
+import {v4 as generateUuid} from 'uuid';
 import type {Group} from '../../models';
 import {useAccount} from '../contexts/account-context';
 import {removeById, upsertById, useCacheMutation} from './cache-mutation';
@@ -24,8 +26,11 @@ export function useLeaderboard(groupId: string) {
 /** Renames the group with `groupId`, or creates one. */
 export function useSaveGroup(groupId?: string) {
   const {api} = useAccount();
+  const [newGroupId] = useState(() => generateUuid());
   const saveGroup = (name: string) =>
-    groupId ? api.renameGroup(groupId, name) : api.createGroup(name);
+    groupId
+      ? api.renameGroup(groupId, name)
+      : api.createGroup(name, newGroupId);
   return useCacheMutation(GROUPS_KEY, saveGroup, upsertById<Group>);
 }
 

@@ -163,7 +163,7 @@ export async function openLogSync(
     subscribe,
     /** Removes what the server can restore, and keeps unsynced records. Call `stopTask` first. */
     async removeSyncedRecords(): Promise<void> {
-      // With a surviving cursor, removed records would never be pulled again.
+      // With a retained cursor, removed records would never be pulled again.
       if (await cursorDocument.saveState(INITIAL_CURSOR)) {
         await dips.removeRows(row => row.syncStatus === 'synced');
         await readings.removeRows(row => row.syncStatus === 'synced');

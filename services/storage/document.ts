@@ -4,7 +4,9 @@ import {createStore, type ReadableStore} from '../store';
 import {decodeValue, encodeValue, type StorageFormat} from './format';
 
 export interface StoredDocument<State> extends ReadableStore<State> {
-  /** Updates the state synchronously, then stores it. Resolves false when the write fails. */
+  /** Stores the current state. Resolves false when the write fails. */
+  writeState(): Promise<boolean>;
+  /** Updates the state synchronously, then calls `writeState`. */
   saveState(patch: Partial<State>): Promise<boolean>;
 }
 
@@ -30,19 +32,25 @@ export async function openDocument<State extends object>(
     decodeState(await storage.getItem(key)),
   );
   const writeMutex = new Mutex();
+
+  function writeState(): Promise<boolean> {
+    return writeMutex
+      .runExclusive(() =>
+        storage.setMany({[key]: encodeValue(format, getState())}),
+      )
+      .then(
+        () => true,
+        () => false,
+      );
+  }
+
   return {
     getState,
     subscribe,
+    writeState,
     saveState(patch) {
       setState(patch);
-      return writeMutex
-        .runExclusive(() =>
-          storage.setMany({[key]: encodeValue(format, getState())}),
-        )
-        .then(
-          () => true,
-          () => false,
-        );
+      return writeState();
     },
   };
 }

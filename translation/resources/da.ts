@@ -364,7 +364,7 @@ export const da: Resource = {
     },
     phaseTexts: {
       unconfirmed:
-        'Vores server har ikke svaret, så regn ikke med, at {{name}} får en sms. Prøv igen, eller annuller dit tjek-ind.',
+        'Vores server har ikke svaret, så stol ikke på dette tjek-ind. Det kan alligevel være startet: annullerer du ikke, kan {{name}} få en sms kl. {{time}}.',
       active:
         '{{name}} får en sms kl. {{time}}, hvis du ikke tjekker ud, også hvis din telefon er slukket.',
       overdue: 'Tjek ud nu, ellers får {{name}} en sms kl. {{time}}.',
@@ -448,7 +448,7 @@ export const da: Resource = {
       'Nogle ændringer er ikke synkroniseret endnu. De bliver på denne telefon og sendes, når du logger ind her igen.',
     checkOutFirstTitle: 'Tjek ud først',
     checkOutFirstText:
-      'Dit tjek-ind er stadig åbent. Tjek ud, før du logger ud, så din bademakker ikke får falsk alarm.',
+      'Dit tjek-ind er stadig åbent. Tjek ud først, så din bademakker ikke bliver bekymret.',
     delete: 'Slet konto',
     deleteTitle: 'Slet din konto?',
     deleteText:

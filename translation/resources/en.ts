@@ -363,7 +363,7 @@ export const en = {
     },
     phaseTexts: {
       unconfirmed:
-        'Our server has not answered, so do not count on {{name}} being texted. Try again, or cancel the check-in.',
+        'Our server has not answered, so do not rely on this check-in. It may still have started: unless you cancel, {{name}} may be texted at {{time}}.',
       active:
         '{{name}} gets a text at {{time}} unless you check out, even if your phone is off.',
       overdue: 'Check out now, or {{name}} gets a text at {{time}}.',
@@ -447,7 +447,7 @@ export const en = {
       'Some changes are not synced yet. They stay on this phone, and are sent when you sign in here again.',
     checkOutFirstTitle: 'Check out first',
     checkOutFirstText:
-      'Your check-in is still open. Check out before you sign out, so that your buddy gets no false alarm.',
+      'Your check-in is still open. Check out first, so that your buddy does not worry about you.',
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',
     deleteText:

@@ -364,7 +364,7 @@ export const nb: Resource = {
     },
     phaseTexts: {
       unconfirmed:
-        'Serveren vår har ikke svart, så ikke regn med at {{name}} får SMS. Prøv igjen, eller avbryt innsjekken.',
+        'Serveren vår har ikke svart, så ikke stol på denne innsjekken. Den kan likevel ha startet: avbryter du ikke, kan {{name}} få SMS kl. {{time}}.',
       active:
         '{{name}} får SMS kl. {{time}} hvis du ikke sjekker ut, selv om telefonen din er av.',
       overdue: 'Sjekk ut nå, ellers får {{name}} SMS kl. {{time}}.',
@@ -447,7 +447,7 @@ export const nb: Resource = {
       'Noen endringer er ikke synkronisert ennå. De blir på denne telefonen og sendes når du logger inn her igjen.',
     checkOutFirstTitle: 'Sjekk ut først',
     checkOutFirstText:
-      'Innsjekken din er fortsatt åpen. Sjekk ut før du logger ut, så badevennen din ikke får falsk alarm.',
+      'Innsjekken din er fortsatt åpen. Sjekk ut først, så badevennen din slipper å bli urolig.',
     delete: 'Slett konto',
     deleteTitle: 'Slette kontoen din?',
     deleteText:

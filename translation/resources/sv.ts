@@ -364,7 +364,7 @@ export const sv: Resource = {
     },
     phaseTexts: {
       unconfirmed:
-        'Vår server har inte svarat, så räkna inte med att {{name}} får ett sms. Försök igen eller avbryt incheckningen.',
+        'Vår server har inte svarat, så lita inte på den här incheckningen. Den kan ändå ha startat: om du inte avbryter kan {{name}} få ett sms kl. {{time}}.',
       active:
         '{{name}} får ett sms kl. {{time}} om du inte checkar ut, även om din telefon är avstängd.',
       overdue: 'Checka ut nu, annars får {{name}} ett sms kl. {{time}}.',
@@ -448,7 +448,7 @@ export const sv: Resource = {
       'Vissa ändringar är inte synkade än. De ligger kvar på telefonen och skickas när du loggar in här igen.',
     checkOutFirstTitle: 'Checka ut först',
     checkOutFirstText:
-      'Din incheckning pågår fortfarande. Checka ut innan du loggar ut, så att din badkompis inte får ett falsklarm.',
+      'Din incheckning pågår fortfarande. Checka ut först, så att din badkompis slipper oroa sig.',
     delete: 'Radera konto',
     deleteTitle: 'Radera ditt konto?',
     deleteText:

@@ -1,5 +1,5 @@
 import {usePreventRemove} from '@react-navigation/native';
-import {createContext, type PropsWithChildren} from 'react';
+import {createContext, useRef, type PropsWithChildren} from 'react';
 import {
   FormProvider,
   useFormState,
@@ -19,32 +19,45 @@ export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 interface FormScreenProps<
   Values extends FieldValues,
   Output,
+  Result,
 > extends PropsWithChildren {
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
-  onSubmit(output: Output): Promise<unknown>;
+  onSubmit(output: Output): Promise<Result>;
+  /** Navigates onward. It is skipped when the user has left the screen during `onSubmit`. */
+  onSuccess?(result: Result): void;
   /** Replaces the default description of a rejected `onSubmit`. */
-  failureText?: string;
+  describeFailure?(error: unknown): string;
   confirmsDiscard?: boolean;
+  isSubmitDisabled?: boolean;
 }
 
-export function FormScreen<Values extends FieldValues, Output>({
+export function FormScreen<Values extends FieldValues, Output, Result>({
   form,
   submitLabel,
   onSubmit,
-  failureText,
+  onSuccess,
+  describeFailure,
   confirmsDiscard = true,
+  isSubmitDisabled,
   children,
-}: FormScreenProps<Values, Output>) {
+}: FormScreenProps<Values, Output, Result>) {
   const navigation = useStackNavigation();
   const getErrorText = useErrorText();
   const {dialog, requestDiscard} = useConfirmation();
   const {isDirty, isSubmitting} = useFormState({control: form.control});
-  const {submitForm, error, isSubmittingRef} = useSubmission(form, onSubmit);
+  const isSavedRef = useRef(false);
+  const {submitForm, error} = useSubmission(form, async output => {
+    const result = await onSubmit(output);
+    isSavedRef.current = true;
+    if (navigation.isFocused()) {
+      onSuccess?.(result);
+    }
+  });
 
   usePreventRemove(confirmsDiscard && isDirty, ({data}) => {
     const leaveScreen = () => navigation.dispatch(data.action);
-    if (isSubmittingRef.current) {
+    if (isSavedRef.current) {
       leaveScreen();
     } else {
       requestDiscard(leaveScreen);
@@ -56,12 +69,16 @@ export function FormScreen<Values extends FieldValues, Output>({
       footer={
         <>
           {error ? (
-            <Notice tone="danger" text={failureText ?? getErrorText(error)} />
+            <Notice
+              tone="danger"
+              text={(describeFailure ?? getErrorText)(error)}
+            />
           ) : null}
           <Button
             label={submitLabel}
             size="large"
             isPending={isSubmitting}
+            isDisabled={isSubmitDisabled}
             onPress={submitForm}
           />
         </>

@@ -25,5 +25,5 @@ export function useSubmission<Values extends FieldValues, Output>(
     isSubmittingRef.current = false;
   }
 
-  return {submitForm, error, isSubmittingRef};
+  return {submitForm, error};
 }
