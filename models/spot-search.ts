@@ -3,6 +3,7 @@ import type {Spot} from './spot';
 
 interface SpotIndexEntry {
   spot: Spot;
+  sortKey: string;
   /** Folded name without spaces. */
   compactName: string;
   compactMunicipality: string;
@@ -50,8 +51,11 @@ export function createSpotIndex(spots: readonly Spot[]): SpotIndex {
       const nameWords = ` ${name.join(' ')}`;
       const allWords = `${nameWords} ${municipality.join(' ')}`;
       const searchText = `${allWords} ${compactName} ${compactMunicipality}`;
+      // Names that start with a number describe a sampling point, and sort last.
+      const sortKey = allWords.replace(/^ (?=\d)/, '~');
       return {
         spot,
+        sortKey,
         compactName,
         compactMunicipality,
         nameWords,
@@ -59,7 +63,7 @@ export function createSpotIndex(spots: readonly Spot[]): SpotIndex {
         searchText,
       };
     })
-    .sort((left, right) => (left.allWords < right.allWords ? -1 : 1));
+    .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1));
 }
 
 function includesAll(text: string, fragments: string[]): boolean {
