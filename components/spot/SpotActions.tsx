@@ -1,3 +1,5 @@
+import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
+import {useNavigation} from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Thermometer from 'lucide-react-native/icons/thermometer';
@@ -9,11 +11,15 @@ import {useIsPaid} from '../../services/hooks/profile';
 import {layout} from '../../stylesheets';
 import {Button} from '../common/Button';
 import {useDipSheet} from '../dip-sheet';
-import {useStackNavigation} from '../routes';
+import {useStackNavigation, type TabParams} from '../routes';
+
+/** Lets the sheet's opening animation finish first. */
+const LOG_PRELOAD_DELAY_MS = 400;
 
 export function SpotActions({spotId}: {spotId: string}) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
+  const tabNavigation = useNavigation<BottomTabNavigationProp<TabParams>>();
   const openDipSheet = useDipSheet();
   const hasCheckIn = useOpenCheckIn() !== null;
   const isCheckInUnlocked = useIsPaid() || hasCheckIn;
@@ -22,6 +28,13 @@ export function SpotActions({spotId}: {spotId: string}) {
     size: 'compact',
     style: layout.fill,
   } as const;
+
+  function logDip() {
+    openDipSheet({spotId});
+    // Mounts the Log while the user reads the sheet, so that Save only adds a row to it.
+    setTimeout(() => tabNavigation.preload('Log'), LOG_PRELOAD_DELAY_MS);
+  }
+
   return (
     <>
       <View style={layout.stretchedRow}>
@@ -46,7 +59,7 @@ export function SpotActions({spotId}: {spotId: string}) {
         size="large"
         icon={WavesLadder}
         label={t('dip.log')}
-        onPress={() => openDipSheet({spotId})}
+        onPress={logDip}
       />
     </>
   );
