@@ -212,3 +212,29 @@ test('a new phone restores a long log, and renders only part of it', async ({
   await expect(phone.page.getByTestId('streak')).toHaveText('215');
   expect(await phone.dipRows.count()).toBeLessThan(100);
 });
+
+test('an unreadable shard is reported until the warning is closed, and its dip is restored', async ({
+  openPhone,
+  backend,
+}) => {
+  const phone = await openPhone(
+    await backend.createAccount({dips: [createDip()]}),
+  );
+  await phone.waitForStoredText('"isRestored":true');
+  await phone.page.evaluate(async () => {
+    const {storage} = window.phoneControls;
+    const shardKey = (await storage.getAllKeys()).find(key =>
+      key.includes('/dips/'),
+    );
+    await storage.setMany({[shardKey]: 'corrupt'});
+  });
+  await phone.page.reload();
+  await phone.openTab('Log');
+  await expect(phone.dipRows).toHaveCount(1);
+  await expect(phone.findText('cannot be read')).toBeVisible();
+  await phone.page.screenshot({
+    path: test.info().outputPath('unreadable-shard.png'),
+  });
+  await phone.tapControl('Close');
+  await expect(phone.findText('cannot be read')).toHaveCount(0);
+});

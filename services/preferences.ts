@@ -12,6 +12,8 @@ const preferencesSchema = z.object({
   selectedBuddyId: z.string().nullable(),
   /** True while the latest permission request was granted, so the picker can locate without a prompt. */
   isLocationGranted: z.boolean(),
+  /** The unreadable shards whose warning the user has closed. */
+  dismissedShardKeys: z.array(z.string()),
 });
 
 export function openPreferences(storage: KeyValueStorage, userId: string) {
@@ -25,6 +27,7 @@ export function openPreferences(storage: KeyValueStorage, userId: string) {
       recentSpotIds: [],
       selectedBuddyId: null,
       isLocationGranted: false,
+      dismissedShardKeys: [],
     },
   );
 }

@@ -9,18 +9,29 @@ import {Caption} from '../common/Text';
 
 export function LogNotices() {
   const {t} = useTranslation();
-  const {log, logSync} = useAccount();
+  const {log, logSync, preferences} = useAccount();
   const progress = useStoreField(logSync, 'progress');
-  const unreadableCount =
-    useStoreField(log.dips, 'unreadableKeys').length +
-    useStoreField(log.readings, 'unreadableKeys').length;
-  if (!progress && unreadableCount === 0) {
+  const unreadableKeys = [
+    ...useStoreField(log.dips, 'unreadableKeys'),
+    ...useStoreField(log.readings, 'unreadableKeys'),
+  ];
+  const dismissedKeys = useStoreField(preferences, 'dismissedShardKeys');
+  const hasWarning = unreadableKeys.some(key => !dismissedKeys.includes(key));
+  if (!progress && !hasWarning) {
     return null;
   }
   return (
     <View style={[layout.section, layout.stack]}>
-      {unreadableCount > 0 && (
-        <Notice tone="warning" text={t('storage.unreadableShard')} />
+      {hasWarning && (
+        <Notice
+          tone="warning"
+          text={t('storage.unreadableShard')}
+          action={{
+            label: t('common.close'),
+            onPress: () =>
+              preferences.saveState({dismissedShardKeys: unreadableKeys}),
+          }}
+        />
       )}
       {progress && (
         <>

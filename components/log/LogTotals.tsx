@@ -13,7 +13,10 @@ export function LogTotals({entries}: {entries: HistoryEntry[]}) {
     <View style={layout.section}>
       <Facts
         facts={[
-          {label: t('log.totalDips'), value: String(dipCount)},
+          {
+            label: t('log.totalDips', {count: dipCount}),
+            value: String(dipCount),
+          },
           {label: t('log.totalTime'), value: formatDuration(totalDurationSec)},
           {
             label: t('log.saunaShare'),
