@@ -238,3 +238,31 @@ test('an unreadable shard is reported until the warning is closed, and its dip i
   await phone.tapControl('Close');
   await expect(phone.findText('cannot be read')).toHaveCount(0);
 });
+
+test('an interrupted restore says that dips are missing until it completes', async ({
+  openPhone,
+  backend,
+}) => {
+  const account = await backend.createAccount({
+    dips: createArray(600, () => createDip()),
+  });
+  const phone = await openPhone(account, {network: 'offline'});
+  const seasonCount = phone.page.getByTestId('season-count');
+  await phone.page.route('**/sync', route =>
+    route.request().postDataJSON().cursor === null
+      ? route.continue()
+      : route.abort(),
+  );
+  await phone.openTab('Log');
+  await phone.setDeviceState({network: 'online'});
+  await expect(seasonCount).toHaveText('500');
+  await expect(phone.findText('Earlier dips appear once')).toBeVisible();
+  await phone.page.screenshot({
+    path: test.info().outputPath('interrupted-restore.png'),
+  });
+
+  await phone.page.unroute('**/sync');
+  await phone.simulateForeground();
+  await expect(seasonCount).toHaveText('600');
+  await expect(phone.findText('Earlier dips appear once')).toHaveCount(0);
+});

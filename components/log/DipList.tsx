@@ -86,7 +86,7 @@ export const DipList = memo(
                 todayIndex={todayIndex}
               />
             )}
-            <LogNotices />
+            <LogNotices hasDips={hasDips} />
             {hasDips && (
               <>
                 <SeasonSelector

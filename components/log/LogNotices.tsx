@@ -1,3 +1,4 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAccount} from '../../services/contexts/account-context';
@@ -7,7 +8,7 @@ import {Notice} from '../common/Notice';
 import {ProgressBar} from '../common/ProgressBar';
 import {Caption} from '../common/Text';
 
-export function LogNotices() {
+export function LogNotices({hasDips}: {hasDips: boolean}) {
   const {t} = useTranslation();
   const {log, logSync, preferences} = useAccount();
   const progress = useStoreField(logSync, 'progress');
@@ -17,7 +18,10 @@ export function LogNotices() {
   ];
   const dismissedKeys = useStoreField(preferences, 'dismissedShardKeys');
   const hasWarning = unreadableKeys.some(key => !dismissedKeys.includes(key));
-  if (!progress && !hasWarning) {
+  const isRestored = useStoreField(logSync, 'isRestored');
+  // Without dips, the list's empty state reports the unfinished restore.
+  const isIncomplete = hasDips && !isRestored && !progress;
+  if (!progress && !hasWarning && !isIncomplete) {
     return null;
   }
   return (
@@ -32,6 +36,9 @@ export function LogNotices() {
               preferences.saveState({dismissedShardKeys: unreadableKeys}),
           }}
         />
+      )}
+      {isIncomplete && (
+        <Notice icon={CloudDownload} text={t('log.notRestoredText')} />
       )}
       {progress && (
         <>
